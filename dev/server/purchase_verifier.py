@@ -1,0 +1,2 @@
+class DevPurchaseVerifier:
+    pass

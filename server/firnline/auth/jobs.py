@@ -1,0 +1,3 @@
+from firnline.jobs.job import Job
+
+JOB_TYPES: list[type[Job]] = []

@@ -1,0 +1,14 @@
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+EVENT_CHANNEL = "firnline_events"
+
+EventTopic = Literal["days", "plannedRoutes", "profile", "friends", "entitlement"]
+
+
+def publish_event(db_session: Session, user_id: UUID, topic: EventTopic) -> None:
+    """Tells the devices of `user_id` to refetch `topic`. PostgreSQL delivers it on commit."""
+    db_session.execute(select(func.pg_notify(EVENT_CHANNEL, f"{user_id}:{topic}")))

@@ -1,0 +1,18 @@
+from datetime import datetime
+
+from pydantic import JsonValue
+from sqlalchemy import BigInteger, Identity
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from firnline.database import Base
+
+
+class OutboxEntry(Base):
+    __tablename__ = "outbox_entries"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    job_name: Mapped[str]
+    payload: Mapped[dict[str, JsonValue]] = mapped_column(JSONB)
+    run_at: Mapped[datetime] = mapped_column(index=True)
+    attempt_count: Mapped[int] = mapped_column(default=0)
