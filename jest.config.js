@@ -1,0 +1,39 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+/** Packages published only as ES modules, which Jest must transform. */
+const ESM_PACKAGES = '@formatjs|@scure|d3-|internmap|flatbush|flatqueue';
+
+const sharedOptions = {
+  roots: ['<rootDir>/app', '<rootDir>/dev', '<rootDir>/scripts', '<rootDir>/src', '<rootDir>/test'],
+  moduleNameMapper: {
+    '^@(core|data|features|i18n|lib|services|state|ui)/(.*)$': '<rootDir>/src/$1/$2',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+  },
+};
+
+module.exports = {
+  // The first screen test of a run transforms React Native.
+  testTimeout: 240_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'screens',
+      preset: 'jest-expo',
+      testMatch: ['**/*.test.tsx'],
+      resolver: 'react-native-worklets/jest/resolver',
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+      ),
+      transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
+      setupFiles: ['<rootDir>/test/setup.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts'],
+      transform: { '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES}))`],
+    },
+  ],
+};
