@@ -1,0 +1,3 @@
+import type { DayEdits } from './types';
+
+export const NO_EDITS: DayEdits = { trim: null, includedRanges: [], excludedRanges: [] };
