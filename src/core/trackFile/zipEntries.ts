@@ -20,7 +20,7 @@ const ZIP64_EXTRA_FIELD_ID = 1;
 const ZIP64_PLACEHOLDER = 0xffffffff;
 const ENCRYPTED_FLAG = 1;
 const STORED_METHOD = 0;
-const DEFLATE_METHOD = 8;
+export const DEFLATE_METHOD = 8;
 
 export interface ZipEntry {
   path: string;
