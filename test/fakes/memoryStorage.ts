@@ -4,6 +4,10 @@ import type { TokenStore } from '@services/tokenStore';
 export class MemoryKeyValueStore implements KeyValueStore {
   readonly items = new Map<string, string>();
 
+  async getAllKeys() {
+    return [...this.items.keys()];
+  }
+
   async getItem(key: string) {
     return this.items.get(key) ?? null;
   }
