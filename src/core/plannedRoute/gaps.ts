@@ -1,0 +1,61 @@
+import { least, rollup } from 'd3-array';
+
+import type { LinePosition } from './directedLine';
+import { getPlanarDistanceM } from './projection';
+import type { PlanarPoint } from './projection';
+import { getCoordinate, getGapM } from './stepGeometry';
+import type { RouteStep } from './types';
+
+interface GapLimits {
+  distanceM: number;
+  riseM: number;
+  /** Prevents a gap from bypassing a steep piste or crossing a cliff. */
+  dropM: number;
+}
+
+export const STATION_GAP_LIMITS: GapLimits = { distanceM: 150, riseM: 10, dropM: 20 };
+const PISTE_GAP_LIMITS: GapLimits = { distanceM: 40, riseM: 3, dropM: 10 };
+/** Covers the difference between projected and spherical distances. */
+const CONNECTION_TOLERANCE_M = 2;
+
+export function getGapLimits(from: RouteStep, to: RouteStep): GapLimits {
+  const isAtStation = from.feature.kind === 'lift' || to.feature.kind === 'lift';
+  return isAtStation ? STATION_GAP_LIMITS : PISTE_GAP_LIMITS;
+}
+
+export function isPassableElevationChange(from: LinePosition, to: LinePosition): boolean {
+  const limits = getGapLimits(from.line, to.line);
+  const riseM = to.elevationM - from.elevationM;
+  return riseM <= limits.riseM && -riseM <= limits.dropM;
+}
+
+export function isPassableGap(from: LinePosition, to: LinePosition): boolean {
+  return (
+    getPlanarDistanceM(from, to) <= getGapLimits(from.line, to.line).distanceM &&
+    isPassableElevationChange(from, to)
+  );
+}
+
+/** Uses only the steps' own geometry, so it needs no map data. */
+export function areStepsConnected(previous: RouteStep, next: RouteStep): boolean {
+  const limits = getGapLimits(previous, next);
+  const riseM = getCoordinate(next, 0)[2] - getCoordinate(previous, -1)[2];
+  const excessM = Math.max(
+    getGapM(previous, next) - limits.distanceM,
+    riseM - limits.riseM,
+    -riseM - limits.dropM,
+  );
+  return excessM <= CONNECTION_TOLERANCE_M;
+}
+
+export function selectNearestPerLine(
+  positions: readonly LinePosition[],
+  point: PlanarPoint,
+): LinePosition[] {
+  const nearestByLine = rollup(
+    positions,
+    (linePositions) => least(linePositions, (position) => getPlanarDistanceM(point, position)),
+    ({ line }) => line,
+  );
+  return [...nearestByLine.values()].filter((position) => position !== undefined);
+}
