@@ -98,3 +98,12 @@ def user(create_user):
 @pytest.fixture
 def run_jobs(session_factory, settings, services):
     return lambda: drain_outbox(session_factory, settings, services)
+
+
+@pytest.fixture
+def deliver_mails(run_jobs, services):
+    def run_jobs_and_list_messages():
+        run_jobs()
+        return services.mail_sender.messages
+
+    return run_jobs_and_list_messages

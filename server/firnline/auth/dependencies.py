@@ -4,6 +4,7 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from firnline.auth.models import UserSession
+from firnline.auth.oauth import AppAuthorizationServer
 from firnline.auth.sessions import UnauthorizedError, authenticate_token
 from firnline.dependencies import AppSettings, DatabaseSession
 from firnline.users.models import User
@@ -36,3 +37,12 @@ def lock_current_user(user_session: CurrentSession, db_session: DatabaseSession)
 CurrentUser = Annotated[User, Depends(get_current_user)]
 # For routes that write: the row lock serializes one user's writes and account deletion.
 LockedUser = Annotated[User, Depends(lock_current_user)]
+
+
+async def create_authorization_server(
+    db_session: DatabaseSession, settings: AppSettings
+) -> AppAuthorizationServer:
+    return AppAuthorizationServer(db_session, settings)
+
+
+OAuthServer = Annotated[AppAuthorizationServer, Depends(create_authorization_server)]

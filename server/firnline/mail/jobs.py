@@ -1,3 +1,21 @@
-from firnline.jobs.job import Job
+import logging
 
-JOB_TYPES: list[type[Job]] = []
+from firnline.jobs.job import Job, JobContext
+from firnline.mail.sender import MailMessage, RecipientRejectedError
+
+logger = logging.getLogger(__name__)
+
+
+class SendMailJob(Job):
+    name = "send_mail"
+
+    message: MailMessage
+
+    def run(self, context: JobContext) -> None:
+        try:
+            context.services.mail_sender.send_mail(self.message)
+        except RecipientRejectedError as error:
+            logger.error("Discarded an undeliverable mail: %s", error)
+
+
+JOB_TYPES: list[type[Job]] = [SendMailJob]

@@ -17,7 +17,7 @@ class User(Base):
     __tablename__ = "users"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    # Lower case.
+    # Lower case. Always verified: the row is created from the link in the verification mail.
     email: Mapped[str] = mapped_column(unique=True)
     password_hash: Mapped[str]
     # NULL until the user completes profile setup.

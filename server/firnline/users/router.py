@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from firnline.auth.dependencies import CurrentUser, LockedUser
-from firnline.dependencies import DatabaseSession
+from firnline.dependencies import AppSettings, DatabaseSession
 from firnline.users import service
 from firnline.users.schemas import ProfileResponse, ProfileUpdate
 
@@ -19,3 +19,8 @@ def update_profile(
 ) -> ProfileResponse:
     service.update_profile(db_session, user, update)
     return ProfileResponse.model_validate(user)
+
+
+@router.delete("", status_code=204)
+def delete_account(user: LockedUser, db_session: DatabaseSession, settings: AppSettings) -> None:
+    service.delete_account(db_session, settings, user)

@@ -1,2 +1,6 @@
 class FakeMailSender:
-    pass
+    def __init__(self):
+        self.messages = []
+
+    def send_mail(self, message):
+        self.messages.append(message)

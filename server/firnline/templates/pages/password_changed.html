@@ -1,0 +1,3 @@
+{% extends "pages/account_created.html" %}
+
+{% block title %}{{ _("Password changed") }}{% endblock %}
