@@ -1,5 +1,7 @@
-from pydantic import BaseModel
+from pydantic import BaseModel, HttpUrl, SecretStr
 
 
 class WeatherSettings(BaseModel):
-    pass
+    # An Open-Meteo instance. There is no default: the free host excludes commercial use.
+    base_url: HttpUrl | None = None
+    api_key: SecretStr | None = None

@@ -1,0 +1,25 @@
+import re
+import unicodedata
+
+from sqlalchemy import ColumnElement, String, func
+
+# OpenSkiData joins the variants of a name with ", ". A comma inside parentheses is part of one.
+VARIANT_SEPARATOR = re.compile(r", (?![^(]*\))")
+
+
+def is_latin_script(text: str) -> bool:
+    letters = filter(str.isalpha, text)
+    return all(unicodedata.name(letter, "").startswith(("LATIN", "MODIFIER")) for letter in letters)
+
+
+def select_display_name(joined_variants: str | None) -> str | None:
+    """Returns the first variant in Latin script, which the app's languages use, else the first."""
+    stripped_variants = map(str.strip, VARIANT_SEPARATOR.split(joined_variants or ""))
+    variants = [variant for variant in stripped_variants if variant]
+    return next(filter(is_latin_script, variants), variants[0]) if variants else None
+
+
+def normalize_search_text(text: str) -> ColumnElement[str]:
+    """Returns an SQL expression for `text` without case, diacritics or punctuation."""
+    words = re.findall(r"[^\W_]+", unicodedata.normalize("NFKC", text).replace("İ", "i").casefold())
+    return func.unaccent(" ".join(words), type_=String)
