@@ -1,3 +1,4 @@
+import type { MapLayers } from '@core/area/mapLayers';
 import type { SkiArea } from '@core/area/types';
 
 /** The default `bbox` contains the default features of `mapFeatures.ts`. */
@@ -12,6 +13,22 @@ export function buildArea(overrides: Partial<SkiArea> = {}): SkiArea {
     liftCount: 1,
     difficultyConvention: 'europe',
     dataVersion: 1,
+    ...overrides,
+  };
+}
+
+export function buildMapLayers(overrides: Partial<MapLayers> = {}): MapLayers {
+  return {
+    standard: {
+      urlTemplate: 'https://tiles.firnline.test/{z}/{x}/{y}.png',
+      maxZoom: 18,
+      attribution: '© Test Tiles',
+      attributionUrl: null,
+      logoUrl: null,
+    },
+    satellite: null,
+    glyphsUrl: 'https://api.firnline.test/map/glyphs/{fontstack}/{range}.pbf',
+    tileCacheMaxAgeDays: 30,
     ...overrides,
   };
 }

@@ -1,9 +1,6 @@
 /** The only font stack for which the server has glyphs. */
 export const LABEL_FONT_STACK = 'AtkinsonHyperlegibleNext-Bold';
 
-/** The ranges that contain glyphs. The server answers any other with a valid, empty range. */
-export const GLYPH_RANGES = ['0-255', '256-511', '512-767', '7680-7935', '8192-8447'] as const;
-
 export interface TileLayer {
   /** Contains `{z}`, `{x}` and `{y}`. */
   urlTemplate: string;

@@ -62,3 +62,15 @@ export interface PointFeature {
 }
 
 export type MapFeature = LineFeature | PointFeature;
+
+export interface AreaMatch {
+  area: SkiArea;
+  /** To the area's `bbox`: 0 inside it, null without a position. */
+  distanceM: number | null;
+}
+
+export interface AreaSearchResult {
+  matches: AreaMatch[];
+  /** The server was slow or unreachable, so only areas seen before were considered. */
+  isFromCache: boolean;
+}

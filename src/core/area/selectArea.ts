@@ -1,0 +1,31 @@
+import { greatest, sort, sum } from 'd3-array';
+
+import { METERS_PER_DEGREE_LAT, RADIANS_PER_DEGREE } from '@core/geo/distance';
+import type { LatLon } from '@core/geo/types';
+
+import { getAreaSizeSquareDeg } from './areaGeometry';
+import type { SkiArea } from './types';
+
+/** A `bbox` encloses center lines only. The margin covers piste width and position error. */
+const BBOX_MARGIN_M = 100;
+
+function countPositionsInArea(positions: readonly LatLon[], { bbox }: SkiArea): number {
+  const [west, south, east, north] = bbox;
+  const latMargin = BBOX_MARGIN_M / METERS_PER_DEGREE_LAT;
+  const lonMargin = latMargin / Math.cos(south * RADIANS_PER_DEGREE);
+  return sum(positions, ({ lat, lon }) => {
+    const isInLatRange = lat >= south - latMargin && lat <= north + latMargin;
+    return isInLatRange && lon >= west - lonMargin && lon <= east + lonMargin ? 1 : 0;
+  });
+}
+
+/** Returns the area with the most `positions`, the smaller on a tie, or null if none has any. */
+export function selectArea(
+  positions: readonly LatLon[],
+  areas: readonly SkiArea[],
+): SkiArea | null {
+  const candidates = sort(areas, getAreaSizeSquareDeg)
+    .map((area) => ({ area, positionCount: countPositionsInArea(positions, area) }))
+    .filter(({ positionCount }) => positionCount > 0);
+  return greatest(candidates, ({ positionCount }) => positionCount)?.area ?? null;
+}

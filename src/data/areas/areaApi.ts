@@ -1,0 +1,34 @@
+/**
+ * Responses with coordinates are parsed here and typed from the generated schemas, because the
+ * result types of openapi-fetch widen tuples to arrays.
+ */
+import type { AreaMatch, MapFeature, SkiArea } from '@core/area/types';
+import { type ApiClient, type ApiSchemas, unwrapResponse } from '@data/api/client';
+import type { operations } from '@data/api/schema.generated';
+
+export type AreaFilter = NonNullable<operations['find_areas']['parameters']['query']>;
+
+export async function fetchAreaMatches(api: ApiClient, filter: AreaFilter): Promise<AreaMatch[]> {
+  const matches: ApiSchemas['AreaMatchResponse'][] = JSON.parse(
+    await unwrapResponse(api.GET('/areas', { params: { query: filter }, parseAs: 'text' })),
+  );
+  return matches;
+}
+
+export async function fetchArea(api: ApiClient, areaId: string): Promise<SkiArea> {
+  const params = { path: { area_id: areaId } };
+  const area: ApiSchemas['AreaResponse'] = JSON.parse(
+    await unwrapResponse(api.GET('/areas/{area_id}', { params, parseAs: 'text' })),
+  );
+  return area;
+}
+
+export function fetchFeaturesGeoJson(api: ApiClient, areaId: string): Promise<string> {
+  const params = { path: { area_id: areaId } };
+  return unwrapResponse(api.GET('/areas/{area_id}/features', { params, parseAs: 'text' }));
+}
+
+export function parseFeatures(geojson: string): MapFeature[] {
+  const collection: ApiSchemas['FeatureCollectionResponse'] = JSON.parse(geojson);
+  return collection.features;
+}

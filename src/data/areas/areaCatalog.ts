@@ -1,0 +1,122 @@
+import { filterAreasByName, rankAreasByDistance, splitSearchWords } from '@core/area/areaSearch';
+import type { MapLayers } from '@core/area/mapLayers';
+import type { AreaMatch, AreaSearchResult, MapFeature, SkiArea } from '@core/area/types';
+import type { BoundingBox, LatLon } from '@core/geo/types';
+import type { AccountContext } from '@data/accountContext';
+import { resolveWithFallback } from '@data/api/cacheFallback';
+import { unwrapResponse } from '@data/api/client';
+
+import { type AreaFilter, fetchArea, fetchAreaMatches } from './areaApi';
+import { createAreaRepository } from './areaRepository';
+import { createFeatureCache } from './featureCache';
+
+/** About 100 m. URLs end up in access logs, so they carry no exact position. */
+const POSITION_DECIMAL_COUNT = 3;
+
+/**
+ * `getArea`, `getFeatures` and `getMapLayers` send a request only when nothing is cached; the
+ * `refresh` methods always do, and the `Cached` methods never. A failed request rejects with a
+ * request error, except in the two searches, which then answer from the cache.
+ */
+export interface AreaCatalog {
+  getArea(areaId: string): Promise<SkiArea>;
+  getCachedArea(areaId: string): Promise<SkiArea | null>;
+  getCachedAreas(): Promise<SkiArea[]>;
+  getFeatures(areaId: string): Promise<MapFeature[]>;
+  getCachedFeatures(areaId: string): Promise<MapFeature[] | null>;
+  /** Downloads the features only if `dataVersion` has changed. */
+  refreshArea(areaId: string): Promise<{ area: SkiArea; features: MapFeature[] }>;
+  /** Always asks the server, so an empty result means that no area is there. */
+  findAreasInBounds(bbox: BoundingBox): Promise<SkiArea[]>;
+  findCachedAreasInBounds(bbox: BoundingBox): Promise<SkiArea[]>;
+  findNearestAreas(position: LatLon): Promise<AreaSearchResult>;
+  searchAreas(query: string, position: LatLon | null): Promise<AreaSearchResult>;
+  /** Most recent first. */
+  getRecentAreas(): Promise<SkiArea[]>;
+  addRecentArea(areaId: string): Promise<void>;
+  getMapLayers(): Promise<MapLayers>;
+  refreshMapLayers(): Promise<MapLayers>;
+}
+
+function roundPosition({ lat, lon }: LatLon): LatLon {
+  return {
+    lat: Number(lat.toFixed(POSITION_DECIMAL_COUNT)),
+    lon: Number(lon.toFixed(POSITION_DECIMAL_COUNT)),
+  };
+}
+
+export function createAreaCatalog({ api, services, userId }: AccountContext): AreaCatalog {
+  const repository = createAreaRepository(services.database, userId);
+  const { getCachedFeatures, loadCurrentFeatures } = createFeatureCache(api, repository);
+
+  async function downloadArea(areaId: string): Promise<SkiArea> {
+    const area = await fetchArea(api, areaId);
+    await repository.saveAreas([area]);
+    return area;
+  }
+
+  async function getArea(areaId: string): Promise<SkiArea> {
+    return (await repository.getArea(areaId)) ?? downloadArea(areaId);
+  }
+
+  async function downloadMatches(filter: AreaFilter): Promise<AreaMatch[]> {
+    const matches = await fetchAreaMatches(api, filter);
+    await repository.saveAreas(matches.map(({ area }) => area));
+    return matches;
+  }
+
+  function findMatches(filter: AreaFilter, cachedMatches: AreaMatch[]): Promise<AreaSearchResult> {
+    const request = downloadMatches(filter).then((matches) => ({ matches, isFromCache: false }));
+    return resolveWithFallback(request, {
+      fallback: { matches: cachedMatches, isFromCache: true },
+      hasCachedData: cachedMatches.length > 0,
+    });
+  }
+
+  async function refreshMapLayers(): Promise<MapLayers> {
+    const mapLayers = await unwrapResponse(api.GET('/map/layers'));
+    await repository.saveMapLayers(mapLayers);
+    return mapLayers;
+  }
+
+  return {
+    getArea,
+    getCachedArea: repository.getArea,
+    getCachedAreas: repository.getAreas,
+    getCachedFeatures,
+    findCachedAreasInBounds: repository.findAreasInBounds,
+    getRecentAreas: repository.getRecentAreas,
+    addRecentArea: repository.saveRecentArea,
+    refreshMapLayers,
+
+    async getFeatures(areaId) {
+      return (await getCachedFeatures(areaId)) ?? loadCurrentFeatures(await getArea(areaId));
+    },
+
+    async refreshArea(areaId) {
+      const area = await downloadArea(areaId);
+      return { area, features: await loadCurrentFeatures(area) };
+    },
+
+    async findAreasInBounds(bbox) {
+      return (await downloadMatches({ bbox })).map(({ area }) => area);
+    },
+
+    async findNearestAreas(position) {
+      const cachedMatches = rankAreasByDistance(await repository.getAreas(), position);
+      return findMatches(roundPosition(position), cachedMatches);
+    },
+
+    async searchAreas(query, position) {
+      if (splitSearchWords(query).length === 0) {
+        return { matches: [], isFromCache: false };
+      }
+      const cachedMatches = filterAreasByName(await repository.getAreas(), query, position);
+      return findMatches({ query, ...(position && roundPosition(position)) }, cachedMatches);
+    },
+
+    async getMapLayers() {
+      return (await repository.getMapLayers()) ?? refreshMapLayers();
+    },
+  };
+}
