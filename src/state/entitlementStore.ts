@@ -1,0 +1,134 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { isProActive } from '@core/entitlement/entitlement';
+import type { Entitlement, Plan, PlanId } from '@core/entitlement/types';
+import { ApiError, isRequestError } from '@core/errors/requestErrors';
+import type { AccountContext } from '@data/accountContext';
+import { createBillingBackend } from '@data/entitlement/billingBackend';
+import { cacheEntitlement, readCachedEntitlement } from '@data/entitlement/entitlementCache';
+import type { BillingFactory, PurchaseOutcome, RestoreOutcome } from '@services/billing';
+
+import { subscribeToResume } from './subscribeToResume';
+
+/** `verificationDelayed`: the store has the purchase, and a later refresh verifies it. */
+export type PaywallOutcome =
+  PurchaseOutcome | RestoreOutcome | 'verificationDelayed' | 'ownedByAnotherAccount';
+
+export interface EntitlementState {
+  /** Gates the paid features. Unlike `entitlement.pro`, it applies the 7-day offline limit. */
+  isPro: boolean;
+  /** The last known value. */
+  entitlement: Entitlement | null;
+  plans: Plan[];
+  plansStatus: 'loading' | 'ready' | 'empty' | 'failed';
+  activeOperation: 'purchase' | 'restore' | null;
+  /** Keeps the last known value when the request fails. */
+  refreshEntitlement(): Promise<void>;
+  loadPlans(): Promise<void>;
+  purchasePlan(planId: PlanId): Promise<PaywallOutcome>;
+  restorePurchases(): Promise<PaywallOutcome>;
+  openSubscriptionManagement(): Promise<void>;
+}
+
+export type EntitlementStore = StoreApi<EntitlementState>;
+
+function classifyVerificationError(error: unknown): PaywallOutcome {
+  if (!isRequestError(error)) {
+    throw error;
+  }
+  const code = error instanceof ApiError ? error.code : null;
+  if (code === 'purchase_owned_by_another_account') {
+    return 'ownedByAnotherAccount';
+  }
+  return code === 'invalid_purchase' ? 'refused' : 'verificationDelayed';
+}
+
+/** Resolves with the cached entitlement, and refreshes it in the background. */
+export async function loadEntitlementStore(
+  context: AccountContext,
+  createBilling: BillingFactory,
+): Promise<EntitlementStore> {
+  const { api, serverClock, services, signal, userId } = context;
+  const cachedEntitlement = await readCachedEntitlement(services.keyValueStore, userId);
+  const backend = createBillingBackend(api, applyEntitlement);
+  const billing = createBilling({ userId, backend, signal });
+
+  function applyEntitlement(entitlement: Entitlement): void {
+    if (!signal.aborted) {
+      store.setState({ entitlement, isPro: entitlement.pro });
+      // A full disk must not fail a purchase.
+      cacheEntitlement(services.keyValueStore, entitlement).catch(console.error);
+    }
+  }
+
+  async function refreshEntitlement(): Promise<void> {
+    const previousEntitlement = store.getState().entitlement;
+    store.setState({ isPro: isProActive(previousEntitlement, serverClock.getTime()) });
+    try {
+      const entitlement = await billing.getEntitlement();
+      // Closing the payment sheet starts a refresh, whose response can follow that of the purchase.
+      const currentEntitlement = store.getState().entitlement;
+      const isOutdated =
+        currentEntitlement !== null &&
+        currentEntitlement !== previousEntitlement &&
+        currentEntitlement.checkedAt > entitlement.checkedAt;
+      if (!isOutdated) {
+        applyEntitlement(entitlement);
+      }
+    } catch (error) {
+      if (!isRequestError(error)) {
+        throw error;
+      }
+    }
+  }
+
+  async function runOperation(
+    activeOperation: 'purchase' | 'restore',
+    operation: () => Promise<PaywallOutcome>,
+  ): Promise<PaywallOutcome> {
+    if (store.getState().activeOperation !== null) {
+      return 'canceled';
+    }
+    store.setState({ activeOperation });
+    try {
+      return await operation();
+    } catch (error) {
+      return classifyVerificationError(error);
+    } finally {
+      store.setState({ activeOperation: null });
+    }
+  }
+
+  const store = createStore<EntitlementState>((setState, getState) => ({
+    isPro: isProActive(cachedEntitlement, serverClock.getTime()),
+    entitlement: cachedEntitlement,
+    plans: [],
+    plansStatus: 'loading',
+    activeOperation: null,
+    refreshEntitlement,
+
+    async loadPlans() {
+      setState({ plansStatus: 'loading' });
+      try {
+        const plans = await billing.getPlans();
+        setState({ plans, plansStatus: plans.length > 0 ? 'ready' : 'empty' });
+      } catch {
+        setState({ plans: [], plansStatus: 'failed' });
+      }
+    },
+
+    purchasePlan: (planId) => runOperation('purchase', () => billing.purchase(planId)),
+    restorePurchases: () => runOperation('restore', () => billing.restore()),
+
+    async openSubscriptionManagement() {
+      const subscription = getState().entitlement?.subscription;
+      if (subscription) {
+        await billing.openSubscriptionManagement(subscription.store);
+      }
+    },
+  }));
+
+  subscribeToResume(context, () => void refreshEntitlement());
+  void refreshEntitlement();
+  return store;
+}
