@@ -50,7 +50,11 @@ export async function loadEntitlementStore(
 ): Promise<EntitlementStore> {
   const { api, serverClock, services, signal, userId } = context;
   const cachedEntitlement = await readCachedEntitlement(services.keyValueStore, userId);
-  const backend = createBillingBackend(api, applyEntitlement);
+  let verificationCount = 0;
+  const backend = createBillingBackend(api, (entitlement) => {
+    verificationCount += 1;
+    applyEntitlement(entitlement);
+  });
   const billing = createBilling({ userId, backend, signal });
 
   function applyEntitlement(entitlement: Entitlement): void {
@@ -62,17 +66,12 @@ export async function loadEntitlementStore(
   }
 
   async function refreshEntitlement(): Promise<void> {
-    const previousEntitlement = store.getState().entitlement;
-    store.setState({ isPro: isProActive(previousEntitlement, serverClock.getTime()) });
+    store.setState(({ entitlement }) => ({ isPro: isProActive(entitlement, serverClock.getTime()) }));
+    const initialVerificationCount = verificationCount;
     try {
       const entitlement = await billing.getEntitlement();
-      // Closing the payment sheet starts a refresh, whose response can follow that of the purchase.
-      const currentEntitlement = store.getState().entitlement;
-      const isOutdated =
-        currentEntitlement !== null &&
-        currentEntitlement !== previousEntitlement &&
-        currentEntitlement.checkedAt > entitlement.checkedAt;
-      if (!isOutdated) {
+      // Closing the payment sheet starts a refresh, whose response can predate the purchase.
+      if (verificationCount === initialVerificationCount) {
         applyEntitlement(entitlement);
       }
     } catch (error) {

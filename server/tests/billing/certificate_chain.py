@@ -28,7 +28,8 @@ class CertificateChain:
 
     def sign_payload(self, payload):
         x5c = [b64encode(certificate).decode() for certificate in self.certificates]
-        return jwt.encode(payload, self.keys["leaf"], "ES256", headers={"x5c": x5c})
+        signing_key = jwt.Key.load(self.keys["leaf"], "ES256")
+        return jwt.encode(payload, signing_key, "ES256", headers={"x5c": x5c})
 
     def issue_certificate(self, subject, issuer, marker_oid=None):
         is_authority = subject != "leaf"

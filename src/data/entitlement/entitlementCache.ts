@@ -16,7 +16,3 @@ export async function readCachedEntitlement(
 export function cacheEntitlement(keyValueStore: KeyValueStore, entitlement: Entitlement): Promise<void> {
   return keyValueStore.setItem(getStorageKey(entitlement.userId), JSON.stringify(entitlement));
 }
-
-export function deleteCachedEntitlement(keyValueStore: KeyValueStore, userId: string): Promise<void> {
-  return keyValueStore.removeItem(getStorageKey(userId));
-}

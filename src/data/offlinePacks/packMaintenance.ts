@@ -1,0 +1,65 @@
+import { isRequestError } from '@core/errors/requestErrors';
+import { hasExpiredTiles } from '@core/offlinePack/packRecord';
+import type { PackDirectory } from '@core/offlinePack/types';
+
+import type { DownloadQueue } from './downloadQueue';
+import type { PackContext } from './packContext';
+import { getTilesPath } from './packPaths';
+import { allocateDirectory, type PackRepository } from './packRepository';
+
+/** Maintenance repeats at each resume, so a failed request only postpones it. */
+function ignoreRequestError(error: unknown): null {
+  if (!isRequestError(error)) {
+    throw error;
+  }
+  return null;
+}
+
+/** Applies the server's tile age limit to installed packs and to incomplete downloads. */
+export async function deleteExpiredTiles(
+  context: PackContext,
+  repository: PackRepository,
+  queue: DownloadQueue,
+): Promise<void> {
+  const { areaCatalog, fileStore, serverClock, userId } = context;
+  if (repository.getRecords().length === 0) {
+    return;
+  }
+  const layers = await areaCatalog.getMapLayers().catch(ignoreRequestError);
+
+  function isExpired(directory: PackDirectory): boolean {
+    return layers !== null && hasExpiredTiles(directory, layers.tileCacheMaxAgeDays, serverClock.getTime());
+  }
+
+  for (const { area, content, download } of repository.getRecords()) {
+    if (download && isExpired(download.directory)) {
+      const directory = allocateDirectory(context);
+      await repository.updateRecord(area.id, (record) =>
+        record?.download ? { ...record, download: { ...record.download, directory } } : record,
+      );
+      queue.abortDownload(area.id);
+    }
+    if (content && isExpired(content.directory)) {
+      const baseMapStatus = layers?.tileCacheMaxAgeDays === 0 ? 'disabled' : 'expired';
+      await repository.updateRecord(area.id, (record) =>
+        record?.content === content && content.tileSizeBytes > 0
+          ? { ...record, content: { ...content, baseMapStatus, tileSizeBytes: 0 } }
+          : record,
+      );
+      await fileStore.deleteDirectory(getTilesPath(userId, content.directory));
+    }
+  }
+}
+
+/** Records the current `dataVersion` of each area, which marks an older pack as stale. */
+export async function checkDataVersions(
+  { areaCatalog }: PackContext,
+  repository: PackRepository,
+): Promise<void> {
+  for (const { area } of repository.getRecords().filter(({ content }) => content !== null)) {
+    const latest = await areaCatalog.refreshArea(area.id).catch(ignoreRequestError);
+    if (latest && latest.area.dataVersion !== area.dataVersion) {
+      await repository.updateRecord(area.id, (record) => record && { ...record, area: latest.area });
+    }
+  }
+}
