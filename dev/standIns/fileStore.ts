@@ -28,7 +28,7 @@ async function listFiles(directoryPath: string): Promise<string[]> {
     .map(({ url }) => url.slice(prefix.length));
 }
 
-/** Reads a `filestore://` URI, percent-encoded or not. Rejects for a missing file. */
+/** Reads a `filestore://` URI. Rejects for a missing file. */
 export async function readFileStoreUri(uri: string): Promise<ArrayBuffer> {
   return (await getFile(uri.slice(URI_PREFIX.length))).arrayBuffer();
 }
@@ -57,7 +57,9 @@ export const browserFileStore: FileStore = {
     const cache = await caches.open(CACHE_NAME);
     const relativePaths = await listFiles(path);
     await Promise.all(
-      relativePaths.map((relativePath) => cache.delete(`${CACHE_KEY_PREFIX}${path}/${relativePath}`)),
+      relativePaths.map((relativePath) =>
+        cache.delete(`${CACHE_KEY_PREFIX}${path}/${relativePath}`),
+      ),
     );
   },
 };

@@ -107,13 +107,16 @@ test('pro is active when a purchase resolves, so the paid action can continue', 
   expect(getState().isPro).toBe(true);
 });
 
-test.each(['canceled', 'refused', 'pending'] as const)('a %s purchase grants nothing', async (outcome) => {
-  const { billing, getState } = await setUpPhone();
-  billing.setOutcome(outcome);
+test.each(['canceled', 'refused', 'pending'] as const)(
+  'a %s purchase grants nothing',
+  async (outcome) => {
+    const { billing, getState } = await setUpPhone();
+    billing.setOutcome(outcome);
 
-  expect(await getState().purchasePlan(PLAN_ID)).toBe(outcome);
-  expect(getState()).toMatchObject({ isPro: false, activeOperation: null });
-});
+    expect(await getState().purchasePlan(PLAN_ID)).toBe(outcome);
+    expect(getState()).toMatchObject({ isPro: false, activeOperation: null });
+  },
+);
 
 test('concurrent calls start one purchase', async () => {
   const { getState, server } = await setUpPhone();

@@ -66,7 +66,9 @@ export async function loadEntitlementStore(
   }
 
   async function refreshEntitlement(): Promise<void> {
-    store.setState(({ entitlement }) => ({ isPro: isProActive(entitlement, serverClock.getTime()) }));
+    store.setState(({ entitlement }) => ({
+      isPro: isProActive(entitlement, serverClock.getTime()),
+    }));
     const initialVerificationCount = verificationCount;
     try {
       const entitlement = await billing.getEntitlement();

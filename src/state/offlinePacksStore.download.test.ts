@@ -26,7 +26,9 @@ test('the map source resolves to stored files', async () => {
   const mapSource = phone.getPack()?.installed?.mapSource;
   const uris = [...phone.fileStore.files.keys()].map((path) => `memory://${path}`);
   expect(uris).toContain(mapSource?.tileUrlTemplate?.replace('{z}/{x}/{y}', '9/275/182'));
-  expect(uris).toContain(mapSource?.glyphsUrl?.replace('{fontstack}/{range}', 'AtkinsonHyperlegibleNext-Bold/0-255'));
+  expect(uris).toContain(
+    mapSource?.glyphsUrl?.replace('{fontstack}/{range}', 'AtkinsonHyperlegibleNext-Bold/0-255'),
+  );
 });
 
 test('the reported size equals the stored bytes', async () => {
@@ -169,7 +171,10 @@ test('a failed glyph download gives a pack without glyphs', async () => {
 
   await phone.completeDownload();
 
-  expect(phone.getPack()?.installed).toMatchObject({ baseMapStatus: 'available', mapSource: { glyphsUrl: null } });
+  expect(phone.getPack()?.installed).toMatchObject({
+    baseMapStatus: 'available',
+    mapSource: { glyphsUrl: null },
+  });
 });
 
 test('a repeated download fetches only the missing tiles of a failed base map', async () => {
@@ -185,14 +190,17 @@ test('a repeated download fetches only the missing tiles of a failed base map', 
   expect(phone.tileHost.countRequests(FIRST_ZOOM_PATTERN)).toBe(expectedCount);
 });
 
-test.each([{ tileCacheMaxAgeDays: 0 }, { standard: null }])('requests no tiles with %j', async (layers) => {
-  const phone = await setUpOfflinePacks(layers);
+test.each([{ tileCacheMaxAgeDays: 0 }, { standard: null }])(
+  'requests no tiles with %j',
+  async (layers) => {
+    const phone = await setUpOfflinePacks(layers);
 
-  await phone.completeDownload();
+    await phone.completeDownload();
 
-  expect(phone.getPack()?.installed?.baseMapStatus).toBe('disabled');
-  expect(phone.tileHost.countRequests(/png/)).toBe(0);
-});
+    expect(phone.getPack()?.installed?.baseMapStatus).toBe('disabled');
+    expect(phone.tileHost.countRequests(/png/)).toBe(0);
+  },
+);
 
 test('the size estimate adds 20 kB for each tile of the download', async () => {
   const overlaysOnlyPhone = await setUpOfflinePacks({ standard: null });

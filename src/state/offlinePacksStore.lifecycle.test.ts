@@ -33,7 +33,10 @@ test('a completed update replaces the pack and its files', async () => {
   await phone.completeDownload();
 
   expect(await phone.getState().readFeatures(PACK_AREA.id)).toEqual(UPDATED_FEATURES);
-  expect(phone.getPack()?.installed).toMatchObject({ isStale: false, sizeBytes: phone.getStoredBytes() });
+  expect(phone.getPack()?.installed).toMatchObject({
+    isStale: false,
+    sizeBytes: phone.getStoredBytes(),
+  });
 });
 
 test('the old pack still works after an update fails halfway', async () => {
@@ -91,7 +94,10 @@ test('deletes tiles at the age limit and keeps the overlays', async () => {
   await phone.restartApp();
 
   expect(phone.countStoredTiles()).toBe(0);
-  expect(phone.getPack()?.installed).toMatchObject({ baseMapStatus: 'expired', sizeBytes: phone.getStoredBytes() });
+  expect(phone.getPack()?.installed).toMatchObject({
+    baseMapStatus: 'expired',
+    sizeBytes: phone.getStoredBytes(),
+  });
   expect(await phone.getState().readFeatures(PACK_AREA.id)).toEqual(PACK_FEATURES);
 });
 

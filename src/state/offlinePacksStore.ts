@@ -46,9 +46,13 @@ export async function loadOfflinePacksStore(
   });
 
   function publishPacks(): void {
-    const packs = repository.getRecords().map((record) =>
-      describePack(record, queue.getActiveAreaId(), (content) => getMapSource(fileStore, userId, content)),
-    );
+    const packs = repository
+      .getRecords()
+      .map((record) =>
+        describePack(record, queue.getActiveAreaId(), (content) =>
+          getMapSource(fileStore, userId, content),
+        ),
+      );
     store.setState({ packs, totalSizeBytes: sum(packs, ({ installed }) => installed?.sizeBytes) });
   }
 

@@ -13,7 +13,8 @@ export class FakeTileHost implements FakeServer {
   }
 
   failRequests(urlPattern: RegExp, response: ResponseInit = { status: 500 }) {
-    this.interceptRequest = (url) => (urlPattern.test(url) ? new Response('Error', response) : null);
+    this.interceptRequest = (url) =>
+      urlPattern.test(url) ? new Response('Error', response) : null;
   }
 
   clearFailures() {

@@ -84,14 +84,17 @@ class GooglePlayClient:
         )
         try:
             response = self.http_session.get(url, timeout=REQUEST_TIMEOUT_SEC)
+            message = f"Google Play responded with status={response.status_code}"
             if response.status_code in INVALID_TOKEN_STATUS_CODES:
-                raise InvalidPurchaseError(
-                    f"Google Play responded with status={response.status_code}"
-                )
-            response.raise_for_status()
+                raise InvalidPurchaseError(message)
+            if not response.ok:
+                raise StoreUnavailableError(message)
             return SubscriptionPurchase.model_validate_json(response.content)
         except (GoogleAuthError, RequestException, ValidationError) as error:
-            raise StoreUnavailableError("Google Play returned no valid response") from error
+            # Not chained: the cause quotes the URL, which would put the token in the job log.
+            raise StoreUnavailableError(
+                f"The Google Play request failed with {type(error).__name__}"
+            ) from None
 
 
 def create_google_play_client(settings: BillingSettings) -> GooglePlayClient:

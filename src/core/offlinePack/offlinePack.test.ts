@@ -33,11 +33,22 @@ test('lists the glyph ranges of every script in the names', () => {
 });
 
 test('a thumbnail holds simplified lines with their difficulty', () => {
-  const coordinates: Coordinate3d[] = [[14, 46.02, 2000], [14.0001, 46.01, 1900], [14, 46, 1800]];
+  const coordinates: Coordinate3d[] = [
+    [14, 46.02, 2000],
+    [14.0001, 46.01, 1900],
+    [14, 46, 1800],
+  ];
   const features = [buildPiste({ coordinates, difficulty: 'advanced' }), buildPointOfInterest()];
 
   expect(createPackThumbnail(features, buildArea().bbox)).toEqual([
-    { isLift: false, difficulty: 'advanced', coordinates: [[14, 46.02], [14, 46]] },
+    {
+      isLift: false,
+      difficulty: 'advanced',
+      coordinates: [
+        [14, 46.02],
+        [14, 46],
+      ],
+    },
   ]);
 });
 

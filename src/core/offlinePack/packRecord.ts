@@ -10,12 +10,17 @@ export function enqueueDownload(
   newDirectory: PackDirectory,
 ): PackRecord {
   const content = record?.content ?? null;
-  const partialDirectory = content?.baseMapStatus === 'failed' && content.tileSizeBytes > 0 ? content.directory : null;
+  const partialDirectory =
+    content?.baseMapStatus === 'failed' && content.tileSizeBytes > 0 ? content.directory : null;
   const directory = record?.download?.directory ?? partialDirectory ?? newDirectory;
   return { area, thumbnail: [], ...record, content, download: { directory, failure: null } };
 }
 
-export function hasExpiredTiles(directory: PackDirectory, maxAgeDays: number, time: number): boolean {
+export function hasExpiredTiles(
+  directory: PackDirectory,
+  maxAgeDays: number,
+  time: number,
+): boolean {
   return time - directory.createdAt >= maxAgeDays * MS_PER_DAY;
 }
 

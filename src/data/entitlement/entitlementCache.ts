@@ -13,6 +13,9 @@ export async function readCachedEntitlement(
   return json === null ? null : JSON.parse(json);
 }
 
-export function cacheEntitlement(keyValueStore: KeyValueStore, entitlement: Entitlement): Promise<void> {
+export function cacheEntitlement(
+  keyValueStore: KeyValueStore,
+  entitlement: Entitlement,
+): Promise<void> {
   return keyValueStore.setItem(getStorageKey(entitlement.userId), JSON.stringify(entitlement));
 }

@@ -2,7 +2,12 @@ import { sum } from 'd3-array';
 
 import { expandGlyphTemplate, listGlyphRanges } from '@core/offlinePack/glyphs';
 import { createPackThumbnail } from '@core/offlinePack/thumbnail';
-import { expandTileTemplate, getStorableLayer, listPackTiles, MIN_PACK_ZOOM } from '@core/offlinePack/tiles';
+import {
+  expandTileTemplate,
+  getStorableLayer,
+  listPackTiles,
+  MIN_PACK_ZOOM,
+} from '@core/offlinePack/tiles';
 import type { PackContent, PackDirectory, ThumbnailLine } from '@core/offlinePack/types';
 
 import { downloadFiles, type RemoteFile } from './downloadFiles';
@@ -25,7 +30,9 @@ async function downloadFileSet(
   { isRequired, onProgress }: { isRequired: boolean; onProgress?: (progress: number) => void },
 ): Promise<{ isComplete: boolean; sizeBytes: number }> {
   async function measureSizeBytes(): Promise<number> {
-    return sum(await Promise.all(files.map(({ path }) => context.fileStore.getFileSizeBytes(path))));
+    return sum(
+      await Promise.all(files.map(({ path }) => context.fileStore.getFileSizeBytes(path))),
+    );
   }
 
   try {

@@ -42,7 +42,9 @@ async function downloadFile(
     throw new FileRequestError(status, status === 429 ? getRetryAfterMs(response) : 0);
   }
   if (response.headers.get('Content-Type')?.startsWith('text/html')) {
-    throwUnreachable(new Error(`Received an HTML page, as from a captive portal, for path=${path}`));
+    throwUnreachable(
+      new Error(`Received an HTML page, as from a captive portal, for path=${path}`),
+    );
   }
   const content = await response.arrayBuffer().catch(throwUnreachable);
   throwIfAborted(signal);
@@ -50,7 +52,9 @@ async function downloadFile(
 }
 
 async function downloadBatch(context: PackContext, files: RemoteFile[]): Promise<void> {
-  const sizes = await Promise.all(files.map(({ path }) => context.fileStore.getFileSizeBytes(path)));
+  const sizes = await Promise.all(
+    files.map(({ path }) => context.fileStore.getFileSizeBytes(path)),
+  );
   const missingFiles = files.filter((_file, index) => sizes[index] === null);
   throwIfAborted(context.signal);
   if (missingFiles.length > 0) {

@@ -3,6 +3,6 @@ import type { AreaCatalog } from '@data/areas/areaCatalog';
 import type { FileStore } from '@services/fileStore';
 
 export interface PackContext extends AccountContext {
-  areaCatalog: Pick<AreaCatalog, 'getMapLayers' | 'refreshArea' | 'refreshMapLayers'>;
+  areaCatalog: AreaCatalog;
   fileStore: FileStore;
 }

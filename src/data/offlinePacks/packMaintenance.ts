@@ -1,6 +1,7 @@
 import { isRequestError } from '@core/errors/requestErrors';
 import { hasExpiredTiles } from '@core/offlinePack/packRecord';
 import type { PackDirectory } from '@core/offlinePack/types';
+import { fetchArea } from '@data/areas/areaApi';
 
 import type { DownloadQueue } from './downloadQueue';
 import type { PackContext } from './packContext';
@@ -28,7 +29,10 @@ export async function deleteExpiredTiles(
   const layers = await areaCatalog.getMapLayers().catch(ignoreRequestError);
 
   function isExpired(directory: PackDirectory): boolean {
-    return layers !== null && hasExpiredTiles(directory, layers.tileCacheMaxAgeDays, serverClock.getTime());
+    return (
+      layers !== null &&
+      hasExpiredTiles(directory, layers.tileCacheMaxAgeDays, serverClock.getTime())
+    );
   }
 
   for (const { area, content, download } of repository.getRecords()) {
@@ -53,13 +57,13 @@ export async function deleteExpiredTiles(
 
 /** Records the current `dataVersion` of each area, which marks an older pack as stale. */
 export async function checkDataVersions(
-  { areaCatalog }: PackContext,
+  { api }: PackContext,
   repository: PackRepository,
 ): Promise<void> {
   for (const { area } of repository.getRecords().filter(({ content }) => content !== null)) {
-    const latest = await areaCatalog.refreshArea(area.id).catch(ignoreRequestError);
-    if (latest && latest.area.dataVersion !== area.dataVersion) {
-      await repository.updateRecord(area.id, (record) => record && { ...record, area: latest.area });
+    const latestArea = await fetchArea(api, area.id).catch(ignoreRequestError);
+    if (latestArea && latestArea.dataVersion !== area.dataVersion) {
+      await repository.updateRecord(area.id, (record) => record && { ...record, area: latestArea });
     }
   }
 }

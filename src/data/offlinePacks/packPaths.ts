@@ -23,7 +23,11 @@ export function getFeaturesPath(packPath: string, dataVersion: number): string {
   return `${packPath}/features-${dataVersion}.geojson`;
 }
 
-export function getMapSource(fileStore: FileStore, userId: string, content: PackContent): PackMapSource {
+export function getMapSource(
+  fileStore: FileStore,
+  userId: string,
+  content: PackContent,
+): PackMapSource {
   const uri = fileStore.getDirectoryUri(getPackPath(userId, content.directory));
   return {
     tileUrlTemplate: content.baseMapStatus === 'available' ? `${uri}/${TILE_PATH_TEMPLATE}` : null,

@@ -50,7 +50,10 @@ export async function loadPackRepository(
       );
       records.set(areaId, record);
     } else {
-      await database.execute('DELETE FROM offline_packs WHERE user_id = ? AND area_id = ?', [userId, areaId]);
+      await database.execute('DELETE FROM offline_packs WHERE user_id = ? AND area_id = ?', [
+        userId,
+        areaId,
+      ]);
       records.delete(areaId);
     }
     onChange();

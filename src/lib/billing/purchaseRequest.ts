@@ -1,4 +1,9 @@
-import { purchaseErrorListener, purchaseUpdatedListener, requestPurchase, type Purchase } from 'expo-iap';
+import {
+  purchaseErrorListener,
+  purchaseUpdatedListener,
+  requestPurchase,
+  type Purchase,
+} from 'expo-iap';
 
 import type { StorePlan } from './storePlans';
 

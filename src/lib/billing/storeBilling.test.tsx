@@ -32,8 +32,18 @@ const ANDROID_PRODUCT = {
   platform: 'android',
   currency: 'EUR',
   subscriptionOffers: [
-    { displayPrice: 'Free', price: 0, offerTokenAndroid: 'trial', pricingPhasesAndroid: { pricingPhaseList: [{}, {}] } },
-    { displayPrice: '24,99 €', price: 24.99, offerTokenAndroid: 'base', pricingPhasesAndroid: { pricingPhaseList: [{}] } },
+    {
+      displayPrice: 'Free',
+      price: 0,
+      offerTokenAndroid: 'trial',
+      pricingPhasesAndroid: { pricingPhaseList: [{}, {}] },
+    },
+    {
+      displayPrice: '24,99 €',
+      price: 24.99,
+      offerTokenAndroid: 'base',
+      pricingPhasesAndroid: { pricingPhaseList: [{}] },
+    },
   ],
 };
 
@@ -47,7 +57,9 @@ function createEmitter(addListener: jest.Mock) {
 }
 
 function setUpBilling() {
-  Object.values(iap).filter(jest.isMockFunction).forEach((mock) => mock.mockReset());
+  Object.values(iap)
+    .filter(jest.isMockFunction)
+    .forEach((mock) => mock.mockReset());
   const emitPurchase = createEmitter(iap.purchaseUpdatedListener);
   const emitError = createEmitter(iap.purchaseErrorListener);
   iap.fetchProducts.mockResolvedValue([ANDROID_PRODUCT]);
@@ -97,7 +109,9 @@ test('verifies a purchase once when both the call and the listener report it', a
   });
 
   expect(await billing.purchase(PLAN_ID)).toBe('purchased');
-  expect(backend.verifyPurchase.mock.calls).toEqual([[{ store: 'google', purchaseToken: 'token-1' }]]);
+  expect(backend.verifyPurchase.mock.calls).toEqual([
+    [{ store: 'google', purchaseToken: 'token-1' }],
+  ]);
 });
 
 test('leaves the transaction unfinished when verification fails', async () => {

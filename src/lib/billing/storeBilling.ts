@@ -81,7 +81,9 @@ export function createStoreBilling(
     if ((await submitPurchases(purchases)).isPro) {
       return 'purchased';
     }
-    return purchases.some(({ purchaseState }) => purchaseState === 'pending') ? 'pending' : 'refused';
+    return purchases.some(({ purchaseState }) => purchaseState === 'pending')
+      ? 'pending'
+      : 'refused';
   }
 
   // Receives renewals, approved pending purchases and unfinished iOS transactions.
