@@ -16,6 +16,7 @@ TREE_LINE_M = 1880
 MIN_ROCK_SLOPE = 0.62
 PATCH_OCTAVES = range(5, 9)
 GRAIN_OCTAVES = range(9, 13)
+TREE_CROWN_OCTAVE = 12
 PERSISTENCE = 0.75
 
 
@@ -40,7 +41,9 @@ def render_satellite(surface: Surface) -> Image.Image:
 
     rock_share = np.clip((surface.slope - MIN_ROCK_SLOPE) * 2 + 0.3 * patches + 0.7 * grain, 0, 0.9)
     tree_density = np.clip((TREE_LINE_M - surface.elevation_m) / 380 + 1.2 * patches, -1, 0.85)
-    forest_share = (tree_density + 1) * natural_share - 1 + 0.3 * grain + 0.1 * patches
+    crowns = sample_noise(surface.east_m, surface.north_m, TREE_CROWN_OCTAVE)
+    forest_share = (tree_density + 1) * natural_share - 1 + 0.2 * grain + 0.1 * patches
+    forest_share += crowns * min(1.3, get_wavelength_m(TREE_CROWN_OCTAVE) / surface.spacing_m / 2)
 
     color = blend_colors(SNOW_COLOR, ROCK_COLOR, rock_share * natural_share)
     color = blend_colors(color, FOREST_COLOR, forest_share)
