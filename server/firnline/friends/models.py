@@ -33,6 +33,7 @@ class Invitation(Base):
     from_user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
     # The address that the invitation was mailed to. Anyone who has the code can accept it.
     email: Mapped[str | None]
+    # "expired" is not stored; it follows from `expires_at`.
     state: Mapped[InvitationState] = mapped_column(String, default="pending")
     created_at: Mapped[datetime]
     expires_at: Mapped[datetime]
