@@ -57,7 +57,8 @@ function splitIntoDays({ points, exportedDay }: ParsedTrack): DayPoints[] {
 function normalizeName(name: string | null | undefined): string | null {
   // A code point is at most two UTF-16 units. The first cut bounds the array; the second is exact.
   const prefix = (name ?? '').trim().slice(0, 2 * MAX_TITLE_LENGTH);
-  return Array.from(prefix).slice(0, MAX_TITLE_LENGTH).join('').trimEnd() || null;
+  const title = Array.from(prefix).slice(0, MAX_TITLE_LENGTH).join('');
+  return title.replace(/[\p{Control}\p{Surrogate}]+/gu, ' ').trim() || null;
 }
 
 /** A day of differently named tracks, such as "Lift 1" and "Run 1", takes the file's name. */

@@ -9,6 +9,8 @@ const INPUT_CHUNK_BYTES = 8 * 1024;
 /** Twice the largest stored block, which is the longest valid input that yields no output. */
 const MAX_PENDING_INPUT_BYTES = 128 * 1024;
 
+const GZIP_TRAILER_BYTES = 8;
+
 export function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
   let offset = 0;
@@ -60,7 +62,14 @@ export function isGzip(content: Uint8Array): boolean {
 }
 
 export function decompressGzip(content: Uint8Array): Uint8Array {
-  return runDecoder('gzip', () => decompressInChunks(new Gunzip(), content, checkByteCount));
+  return runDecoder('gzip', () => {
+    const output = decompressInChunks(new Gunzip(), content, checkByteCount);
+    const view = new DataView(content.buffer, content.byteOffset, content.byteLength);
+    if (computeCrc32(output) !== view.getInt32(content.length - GZIP_TRAILER_BYTES, true)) {
+      throw new TrackFileError('damaged', 'the gzip data does not match its CRC-32');
+    }
+    return output;
+  });
 }
 
 export function decompressDeflate(content: Uint8Array, declaredByteCount: number): Uint8Array {

@@ -2,6 +2,8 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@core/time/constants';
 
 const UTC_OFFSET_PATTERN = /^([+-])(\d\d):?(\d\d)?$/;
+/** The usual form, which `Date.parse` reads the same way on every engine. */
+const CANONICAL_UTC_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?Z$/;
 const DATE_TIME_PATTERN =
   /^\s*(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d(?:[.,]\d+)?))? ?(?:Z|UTC|([+-][\d:]+))?\s*$/i;
 
@@ -25,6 +27,9 @@ export function parseUtcOffsetMin(text = ''): number {
  * UTC time, which says nothing about the local time.
  */
 export function parseDateTime(text: string): { t: number; utcOffsetMin: number } {
+  if (CANONICAL_UTC_PATTERN.test(text)) {
+    return { t: Date.parse(text), utcOffsetMin: NaN };
+  }
   const match = DATE_TIME_PATTERN.exec(text);
   if (match === null) {
     return { t: NaN, utcOffsetMin: NaN };

@@ -69,7 +69,7 @@ export function encodeTrack(points: readonly TrackPoint[]): Uint8Array {
     speedMs: encodeColumn(points, 'speedMs'),
     segmentIndex: encodeColumn(points, 'segmentIndex'),
   });
-  return gzipSync(strToU8(json), { mtime: 0 });
+  return gzipSync(strToU8(json), { level: 3, mtime: 0 });
 }
 
 function isRecord(value: unknown): value is Record<string, unknown> {

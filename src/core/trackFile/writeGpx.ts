@@ -16,7 +16,7 @@ const FORBIDDEN_CHARACTER_PATTERN = /[^\t\n\r\x20-\ud7ff\ue000-\ufffd\u{10000}-\
 function escapeText(text: string): string {
   return text
     .replace(FORBIDDEN_CHARACTER_PATTERN, '')
-    .replace(/[&<>\r]/g, (character) => `&#${character.charCodeAt(0)};`);
+    .replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 function formatTime(t: number): string {
