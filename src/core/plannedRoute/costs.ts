@@ -13,6 +13,7 @@ const UNGROOMED_COST_FACTOR = 2;
 const COST_PER_METER_CLIMBED = 15;
 const COST_PER_METER_RIDDEN_DOWN = 4;
 const COST_PER_METER_SKIPPED = 0.5;
+const MISSED_DESTINATION_COST = 3600;
 
 export function getTravelCost(line: DirectedLine, lengthM: number): number {
   const durationSec = estimateDurationSec(line.feature, lengthM, DEFAULT_PACE);
@@ -37,4 +38,9 @@ export function getTransferCost({ from, to }: Transfer): number {
 /** The cost of omitting `lengthM` of a piste that the user selected. */
 export function getSkippingCost(lengthM: number): number {
   return lengthM * COST_PER_METER_SKIPPED;
+}
+
+/** The cost of joining a destination piste below its top. Half of it outweighs several lifts. */
+export function getLateEntryCost(line: DirectedLine, offsetM: number): number {
+  return (MISSED_DESTINATION_COST * offsetM) / line.end.offsetM;
 }

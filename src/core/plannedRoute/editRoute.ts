@@ -1,10 +1,13 @@
 import type { LineFeature } from '@core/area/types';
+import { getLineLengthM } from '@core/geo/distance';
 
-import { buildDirectedLine, sliceLine } from './directedLine';
+import { buildDirectedLine, OFFSET_TOLERANCE_M, sliceLine } from './directedLine';
+import type { DirectedLine } from './directedLine';
 import { findLineEndpoints } from './endpoints';
 import { getDirectedSteps, getUsualSteps } from './featureRules';
+import { areStepsConnected } from './gaps';
 import { joinSteps, restoreEnd, restoreStart } from './joinSteps';
-import { mergeSteps } from './mergeSteps';
+import { isSamePiste, mergeSteps } from './mergeSteps';
 import type { RouteNetwork } from './network';
 import { searchNetwork } from './search';
 import type { NoRoute, RouteOptions } from './search';
@@ -39,6 +42,19 @@ function appendConnected(
   return null;
 }
 
+/** Returns null unless the feature of `step` is on the map and is usually traveled both ways. */
+function getTwoWayDirections(network: RouteNetwork, step: RouteStep): RouteStep[] | null {
+  const feature = network.featuresById.get(step.feature.id);
+  if (feature === undefined) {
+    return null;
+  }
+  const directions = getUsualSteps(feature);
+  const extraLengthM =
+    getLineLengthM(step.coordinates) - getLineLengthM(feature.geometry.coordinates);
+  // A merged step is longer than its feature, and replacing it would lose the other parts.
+  return directions.length === 2 && extraLengthM < OFFSET_TOLERANCE_M ? directions : null;
+}
+
 /** The direction of a two-way step is known only once the step after it is selected. */
 function appendAfterReversal(
   network: RouteNetwork,
@@ -46,12 +62,8 @@ function appendAfterReversal(
   candidates: readonly RouteStep[],
 ): RouteStep[] | null {
   const lastStep = steps.at(-1);
-  const lastFeature = lastStep && network.featuresById.get(lastStep.feature.id);
-  const directions = lastFeature === undefined ? [] : getUsualSteps(lastFeature);
-  if (directions.length < 2) {
-    return null;
-  }
-  for (const direction of directions) {
+  const directions = lastStep && getTwoWayDirections(network, lastStep);
+  for (const direction of directions ?? []) {
     const redirectedSteps = appendConnected(network, steps.slice(0, -1), [direction]);
     const result = redirectedSteps && appendConnected(network, redirectedSteps, candidates);
     if (result !== null) {
@@ -96,6 +108,21 @@ export function removeStep(
   ];
 }
 
+function hasConnection(steps: readonly RouteStep[], index: number): boolean {
+  const previous = steps[index - 1];
+  const next = steps[index];
+  return previous !== undefined && next !== undefined && areStepsConnected(previous, next);
+}
+
+function getDirectedLines(
+  network: RouteNetwork,
+  step: RouteStep,
+  isDirectionFixed: boolean,
+): DirectedLine[] {
+  const directions = (isDirectionFixed ? null : getTwoWayDirections(network, step)) ?? [step];
+  return directions.map((direction) => buildDirectedLine(direction, network.project));
+}
+
 /** Inserts the pistes and lifts that lead from the step before `index` to the step at `index`. */
 export function connectStep(
   network: RouteNetwork,
@@ -108,21 +135,27 @@ export function connectStep(
   if (previous === undefined || next === undefined) {
     throw new RangeError(`index=${index} must be from 1 to ${steps.length - 1}`);
   }
-  const previousLine = buildDirectedLine(previous, network.project);
-  const nextLine = buildDirectedLine(next, network.project);
+  const starts = getDirectedLines(network, previous, hasConnection(steps, index - 1)).flatMap(
+    (line) => findLineEndpoints(network, line, 'start'),
+  );
+  const ends = getDirectedLines(network, next, hasConnection(steps, index + 1)).flatMap((line) =>
+    findLineEndpoints(network, line, 'end'),
+  );
+  // Trimming two descents of one piste would reduce them to a single descent.
+  const canTrim = !isSamePiste(previous.feature, next.feature);
   const path = searchNetwork(
     network,
-    findLineEndpoints(network, previousLine, 'start'),
-    findLineEndpoints(network, nextLine, 'end'),
+    starts.filter(({ selectedLine, offsetM }) => canTrim || offsetM === selectedLine.end.offsetM),
+    ends.filter(({ offsetM }) => canTrim || offsetM === 0),
     options,
   );
   if (path.status === 'noRoute') {
     return path;
   }
   const connectedSteps = mergeSteps([
-    sliceLine(previousLine, 0, path.start.offsetM),
+    sliceLine(path.start.selectedLine, 0, path.start.offsetM),
     ...path.steps,
-    sliceLine(nextLine, path.end.offsetM),
+    sliceLine(path.end.selectedLine, path.end.offsetM),
   ]);
   return checkStepCount([
     ...steps.slice(0, index - 1),

@@ -2,7 +2,7 @@ import { least } from 'd3-array';
 
 import type { LatLon } from '@core/geo/types';
 
-import { getSkippingCost, getTransferCost, getWalkingCost } from './costs';
+import { getLateEntryCost, getSkippingCost, getTransferCost, getWalkingCost } from './costs';
 import { sampleLine } from './directedLine';
 import type { DirectedLine, LinePosition } from './directedLine';
 import {
@@ -26,7 +26,8 @@ const SAMPLE_INTERVAL_COUNT = 20;
 type EndpointRole = 'start' | 'end';
 
 interface LineEndpoint extends Endpoint {
-  /** Where the selected line is left or joined. */
+  selectedLine: DirectedLine;
+  /** Where `selectedLine` is left or joined. */
   offsetM: number;
 }
 
@@ -51,6 +52,7 @@ function findNearbyEndpoints(
   return selectNearestPerLine(positions, anchor).map((position) => ({
     position,
     cost: getWalkingCost(...orderPositions(position)),
+    difficultyRank: getGapDifficultyRank(...orderPositions(position)),
   }));
 }
 
@@ -70,7 +72,8 @@ export function findPointEndpoints(
   // The point has no elevation, so it takes that of the nearest line. The farther away that line
   // is, the more likely another is as convenient.
   const anchor = { ...nearest, x: point.x, y: point.y };
-  return findNearbyEndpoints(network, anchor, role, 2 * getPlanarDistanceM(point, nearest));
+  const extraDistanceM = Math.min(2 * getPlanarDistanceM(point, nearest), MAX_ACCESS_DISTANCE_M);
+  return findNearbyEndpoints(network, anchor, role, extraDistanceM);
 }
 
 /**
@@ -88,6 +91,7 @@ export function findLineEndpoints(
   const terminalEndpoints = transfers.map((transfer) => ({
     position: role === 'start' ? transfer.to : transfer.from,
     cost: getTransferCost(transfer),
+    difficultyRank: getGapDifficultyRank(transfer.from, transfer.to),
     offsetM: terminal.offsetM,
   }));
   const midwayEndpoints = sampleLine(line, SAMPLE_INTERVAL_COUNT, network.project)
@@ -95,9 +99,16 @@ export function findLineEndpoints(
     .flatMap((vertex) =>
       findMatchingPositions(network, line.feature, vertex).map((position) => ({
         position,
-        cost: getSkippingCost(Math.abs(vertex.offsetM - terminal.offsetM)),
+        cost:
+          role === 'start'
+            ? getSkippingCost(terminal.offsetM - vertex.offsetM)
+            : getLateEntryCost(line, vertex.offsetM),
+        difficultyRank: 0,
         offsetM: vertex.offsetM,
       })),
     );
-  return [...terminalEndpoints, ...midwayEndpoints];
+  return [...terminalEndpoints, ...midwayEndpoints].map((endpoint) => ({
+    ...endpoint,
+    selectedLine: line,
+  }));
 }

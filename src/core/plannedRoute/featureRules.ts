@@ -6,7 +6,7 @@ import { getDropM } from './stepGeometry';
 import type { RouteStep } from './types';
 
 /** Elevations come from a terrain model, so a smaller difference does not show a direction. */
-const LEVEL_TOLERANCE_M = 10;
+const LEVEL_TOLERANCE_M = 6;
 const MAX_INTERMEDIATE_AVERAGE_GRADIENT = 0.3;
 /** A flatter lift links two mountains and is boarded equally at both ends. */
 const MAX_CONNECTING_LIFT_GRADIENT = 0.07;

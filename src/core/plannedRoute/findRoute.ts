@@ -23,7 +23,10 @@ export interface FoundRoute {
 }
 
 export type FindRouteResult =
-  FoundRoute | NoRoute | { status: 'alreadyThere' | 'startTooFar' | 'destinationTooFar' };
+  | FoundRoute
+  | NoRoute
+  | { status: 'alreadyThere'; walkingDistanceM: number }
+  | { status: 'startTooFar' | 'destinationTooFar' };
 
 interface DestinationEndpoint extends Endpoint {
   arrivalPosition: LatLon;
@@ -44,7 +47,7 @@ function findDestinationEndpoints(
     const directEndpoints = network.index
       .findPositions(line.start, OFFSET_TOLERANCE_M)
       .filter((position) => position.line.feature.id === step.feature.id)
-      .map((position) => ({ position, cost: 0, offsetM: 0 }));
+      .map((position) => ({ position, cost: 0, difficultyRank: 0, offsetM: 0 }));
     return [...directEndpoints, ...findLineEndpoints(network, line, 'end')].map((endpoint) => ({
       ...endpoint,
       arrivalPosition: toLatLon(getCoordinateAtOffset(line, endpoint.offsetM)),
@@ -76,12 +79,12 @@ export function findRoute(
     const isInnerStep = index > 0 && index < length - 1;
     return isInnerStep || !isShortPisteStep(step);
   });
+  const { arrivalPosition } = path.end;
   const firstStep = steps[0];
   const lastStep = steps.at(-1);
   if (firstStep === undefined || lastStep === undefined) {
-    return { status: 'alreadyThere' };
+    return { status: 'alreadyThere', walkingDistanceM: getDistanceM(start, arrivalPosition) };
   }
-  const { arrivalPosition } = path.end;
   const accessDistanceM =
     getDistanceM(start, toLatLon(getCoordinate(firstStep, 0))) +
     getDistanceM(toLatLon(getCoordinate(lastStep, -1)), arrivalPosition);

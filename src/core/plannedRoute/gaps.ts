@@ -1,5 +1,7 @@
 import { least, rollup } from 'd3-array';
 
+import { DIFFICULTIES } from '@core/area/types';
+
 import type { LinePosition } from './directedLine';
 import { getPlanarDistanceM } from './projection';
 import type { PlanarPoint } from './projection';
@@ -13,8 +15,9 @@ interface GapLimits {
   dropM: number;
 }
 
-export const STATION_GAP_LIMITS: GapLimits = { distanceM: 150, riseM: 10, dropM: 20 };
+export const STATION_GAP_LIMITS: GapLimits = { distanceM: 150, riseM: 10, dropM: 25 };
 const PISTE_GAP_LIMITS: GapLimits = { distanceM: 40, riseM: 3, dropM: 10 };
+const MAX_EASY_GRADIENT = 0.25;
 /** Covers the difference between projected and spherical distances. */
 const CONNECTION_TOLERANCE_M = 2;
 
@@ -34,6 +37,15 @@ export function isPassableGap(from: LinePosition, to: LinePosition): boolean {
     getPlanarDistanceM(from, to) <= getGapLimits(from.line, to.line).distanceM &&
     isPassableElevationChange(from, to)
   );
+}
+
+/** A steep gap counts as an intermediate piste, so that it is no shortcut for a beginner. */
+export function getGapDifficultyRank(from: PlanarPoint, to: PlanarPoint): number {
+  const maxEasyDropM = Math.max(
+    PISTE_GAP_LIMITS.dropM,
+    getPlanarDistanceM(from, to) * MAX_EASY_GRADIENT,
+  );
+  return from.elevationM - to.elevationM > maxEasyDropM ? DIFFICULTIES.indexOf('intermediate') : 0;
 }
 
 /** Uses only the steps' own geometry, so it needs no map data. */

@@ -8,9 +8,9 @@ import { OFFSET_TOLERANCE_M } from './directedLine';
 import { getGapM, isShortPisteStep } from './stepGeometry';
 import type { RouteStep } from './types';
 
-/** A section that several pistes share has a key such as "7, 5, 6". */
+/** A section that several pistes share has a key such as "7, 5, 6" or "6 / 3b". */
 function getLabels(feature: MapFeatureProperties): string[] {
-  return getPisteKey(feature)?.split(', ') ?? [];
+  return getPisteKey(feature)?.split(/, | \/ |;/) ?? [];
 }
 
 /** Pistes with neither number nor name are distinguished only by difficulty. */

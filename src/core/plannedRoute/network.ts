@@ -9,7 +9,7 @@ import { getTransferCost, getTravelCost } from './costs';
 import { buildDirectedLine, OFFSET_TOLERANCE_M, offsetBisector } from './directedLine';
 import type { DirectedLine, LinePosition } from './directedLine';
 import { getDirectedSteps } from './featureRules';
-import { selectNearestPerLine } from './gaps';
+import { getGapDifficultyRank, selectNearestPerLine } from './gaps';
 import { isSamePiste } from './mergeSteps';
 import { createProjection } from './projection';
 import type { PlanarPoint, Projection } from './projection';
@@ -17,6 +17,7 @@ import { buildSegmentIndex } from './segmentIndex';
 import type { SegmentIndex } from './segmentIndex';
 import { getCoordinate } from './stepGeometry';
 import { findTransfers } from './transfers';
+import type { Transfer } from './transfers';
 
 export interface NetworkNode {
   id: number;
@@ -24,7 +25,7 @@ export interface NetworkNode {
   offsetM: number;
 }
 
-export interface NetworkLink {
+interface NetworkLink {
   cost: number;
   difficultyRank: number;
   isDragLift: boolean;
@@ -41,26 +42,11 @@ export interface RouteNetwork {
   project: Projection;
 }
 
-function addLink({ graph }: RouteNetwork, from: NetworkNode, to: NetworkNode, cost: number): void {
-  const { difficultyRank, isDragLift } = from.line;
-  graph.addLink(from.id, to.id, { cost, difficultyRank, isDragLift });
-}
-
-/** Adds a link that no option blocks. */
-export function addUnrestrictedLink(
-  { graph }: RouteNetwork,
-  fromId: number,
-  toId: number,
-  cost: number,
-): void {
-  graph.addLink(fromId, toId, { cost, difficultyRank: 0, isDragLift: false });
-}
-
 /** Links two nodes of one line, unless the line climbs between them. */
-export function addTravelLink(network: RouteNetwork, from: NetworkNode, to: NetworkNode): void {
+export function addTravelLink({ graph }: RouteNetwork, from: NetworkNode, to: NetworkNode): void {
   const lengthM = to.offsetM - from.offsetM;
   if (lengthM <= OFFSET_TOLERANCE_M) {
-    addUnrestrictedLink(network, from.id, to.id, 0);
+    graph.addLink(from.id, to.id, { cost: 0, difficultyRank: 0, isDragLift: false });
     return;
   }
   const isUphill = from.line.climbs.some(
@@ -68,7 +54,9 @@ export function addTravelLink(network: RouteNetwork, from: NetworkNode, to: Netw
       Math.min(endOffsetM, to.offsetM) - Math.max(startOffsetM, from.offsetM) > OFFSET_TOLERANCE_M,
   );
   if (!isUphill) {
-    addLink(network, from, to, getTravelCost(from.line, lengthM));
+    const { difficultyRank, isDragLift } = from.line;
+    const cost = getTravelCost(from.line, lengthM);
+    graph.addLink(from.id, to.id, { cost, difficultyRank, isDragLift });
   }
 }
 
@@ -89,6 +77,15 @@ function getOrAddNode(network: RouteNetwork, position: LinePosition): NetworkNod
   nodes.splice(index, 0, node);
   network.nodesByLine.set(position.line, nodes);
   return node;
+}
+
+function addTransferLink(network: RouteNetwork, transfer: Transfer): void {
+  const { from, to } = transfer;
+  network.graph.addLink(getOrAddNode(network, from).id, getOrAddNode(network, to).id, {
+    cost: getTransferCost(transfer),
+    difficultyRank: Math.max(from.line.difficultyRank, getGapDifficultyRank(from, to)),
+    isDragLift: false,
+  });
 }
 
 /** Returns the positions at `point` of the lines that are part of the same piste as `feature`. */
@@ -117,9 +114,7 @@ export function buildRouteNetwork(features: readonly MapFeature[]): RouteNetwork
   };
 
   for (const transfer of findTransfers(lines, network.index)) {
-    const from = getOrAddNode(network, transfer.from);
-    const to = getOrAddNode(network, transfer.to);
-    addLink(network, from, to, getTransferCost(transfer));
+    addTransferLink(network, transfer);
   }
   for (const nodes of network.nodesByLine.values()) {
     pairs(nodes).forEach(([from, to]) => addTravelLink(network, from, to));

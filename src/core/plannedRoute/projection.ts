@@ -21,5 +21,5 @@ export function createProjection(referenceLat: number): Projection {
 }
 
 export function getPlanarDistanceM(from: PlanarPoint, to: PlanarPoint): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
+  return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
 }

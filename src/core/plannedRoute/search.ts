@@ -7,7 +7,7 @@ import type { Difficulty } from '@core/area/types';
 
 import { OFFSET_TOLERANCE_M, offsetBisector, sliceLine } from './directedLine';
 import type { LinePosition } from './directedLine';
-import { addNode, addTravelLink, addUnrestrictedLink } from './network';
+import { addNode, addTravelLink } from './network';
 import type { NetworkNode, RouteNetwork } from './network';
 import type { RouteStep } from './types';
 
@@ -34,6 +34,7 @@ export interface RouteAlternative {
 export interface Endpoint {
   position: LinePosition;
   cost: number;
+  difficultyRank: number;
 }
 
 interface Path<Start, End> {
@@ -147,10 +148,10 @@ export function searchNetwork<Start extends Endpoint, End extends Endpoint>(
     graph.addNode(SOURCE_ID, null);
     graph.addNode(SINK_ID, null);
     for (const { start, node } of startNodes) {
-      addUnrestrictedLink(network, SOURCE_ID, node.id, start.cost);
+      graph.addLink(SOURCE_ID, node.id, { ...start, isDragLift: false });
     }
     for (const { end, node } of endNodes) {
-      addUnrestrictedLink(network, node.id, SINK_ID, end.cost);
+      graph.addLink(node.id, SINK_ID, { ...end, isDragLift: false });
     }
     for (const [{ node: from }, { node: to }] of cross(startNodes, endNodes)) {
       if (from.line === to.line && from.offsetM <= to.offsetM) {

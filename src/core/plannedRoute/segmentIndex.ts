@@ -1,10 +1,13 @@
-import { pairs } from 'd3-array';
+import { pairs, range } from 'd3-array';
 import Flatbush from 'flatbush';
 
 import { interpolateValue } from './directedLine';
 import type { DirectedLine, LinePosition, Vertex } from './directedLine';
 import { getPlanarDistanceM } from './projection';
 import type { PlanarPoint } from './projection';
+
+/** The number of consecutive segments that share one spatial query for crossings. */
+const BATCH_SIZE = 8;
 
 interface Segment {
   line: DirectedLine;
@@ -21,10 +24,14 @@ export interface SegmentIndex {
 }
 
 /** A lift contributes only its stations, as zero-length segments. */
-function getSegments(line: DirectedLine): Segment[] {
-  return line.feature.kind === 'lift'
-    ? [line.start, line.end].map((station) => ({ line, from: station, to: station }))
-    : pairs(line.vertices, (from, to) => ({ line, from, to }));
+function getSegmentBatches(line: DirectedLine): Segment[][] {
+  if (line.feature.kind === 'lift') {
+    return [line.start, line.end].map((station) => [{ line, from: station, to: station }]);
+  }
+  const segments = pairs(line.vertices, (from, to) => ({ line, from, to }));
+  return range(0, segments.length, BATCH_SIZE).map((index) =>
+    segments.slice(index, index + BATCH_SIZE),
+  );
 }
 
 function getPositionAtRatio({ line, from, to }: Segment, ratio: number): LinePosition {
@@ -55,32 +62,44 @@ function getCrossingRatio(segment: Segment, other: Segment): number {
   );
 }
 
-function findCrossing(first: Segment, second: Segment): [LinePosition, LinePosition] | null {
+function isCrossedBy(segment: Segment, other: Segment): boolean {
   // Parallel segments give NaN or an infinite ratio, which fail the comparisons.
-  const firstRatio = getCrossingRatio(first, second);
-  const secondRatio = getCrossingRatio(second, first);
-  return firstRatio >= 0 && firstRatio <= 1 && secondRatio >= 0 && secondRatio <= 1
-    ? [getPositionAtRatio(first, firstRatio), getPositionAtRatio(second, secondRatio)]
-    : null;
+  const ratio = getCrossingRatio(segment, other);
+  return ratio >= 0 && ratio <= 1;
 }
 
-function getBounds({ from, to }: Segment): [number, number, number, number] {
-  return [
-    Math.min(from.x, to.x),
-    Math.min(from.y, to.y),
-    Math.max(from.x, to.x),
-    Math.max(from.y, to.y),
-  ];
+function findBatchCrossings(batch: Segment[], other: Segment): [LinePosition, LinePosition][] {
+  return batch
+    .filter((segment) => isCrossedBy(segment, other) && isCrossedBy(other, segment))
+    .map((segment) => [
+      getPositionAtRatio(segment, getCrossingRatio(segment, other)),
+      getPositionAtRatio(other, getCrossingRatio(other, segment)),
+    ]);
+}
+
+function getBounds(segments: readonly Segment[]): [number, number, number, number] {
+  let minX = Infinity;
+  let minY = Infinity;
+  let maxX = -Infinity;
+  let maxY = -Infinity;
+  for (const { from, to } of segments) {
+    minX = Math.min(minX, from.x, to.x);
+    minY = Math.min(minY, from.y, to.y);
+    maxX = Math.max(maxX, from.x, to.x);
+    maxY = Math.max(maxY, from.y, to.y);
+  }
+  return [minX, minY, maxX, maxY];
 }
 
 export function buildSegmentIndex(lines: readonly DirectedLine[]): SegmentIndex {
-  const segments = lines.flatMap(getSegments);
+  const batches = lines.flatMap(getSegmentBatches);
+  const segments = batches.flat();
   if (segments.length === 0) {
     // Flatbush rejects an item count of zero.
     return { findPositions: () => [], findCrossings: () => [] };
   }
   const tree = new Flatbush(segments.length);
-  segments.forEach((segment) => tree.add(...getBounds(segment)));
+  segments.forEach((segment) => tree.add(...getBounds([segment])));
   tree.finish();
 
   return {
@@ -94,17 +113,16 @@ export function buildSegmentIndex(lines: readonly DirectedLine[]): SegmentIndex 
     },
     findCrossings() {
       const crossings: [LinePosition, LinePosition][] = [];
-      segments.forEach((segment, index) => {
-        for (const otherIndex of tree.search(...getBounds(segment))) {
+      let visitedCount = 0;
+      for (const batch of batches) {
+        visitedCount += batch.length;
+        for (const otherIndex of tree.search(...getBounds(batch))) {
           const other = segments[otherIndex];
-          if (otherIndex > index && other !== undefined && other.line !== segment.line) {
-            const crossing = findCrossing(segment, other);
-            if (crossing !== null) {
-              crossings.push(crossing);
-            }
+          if (otherIndex >= visitedCount && other !== undefined && other.line !== batch[0]?.line) {
+            crossings.push(...findBatchCrossings(batch, other));
           }
         }
-      });
+      }
       return crossings;
     },
   };
