@@ -10,7 +10,7 @@ import numpy as np
 from firnline.areas.features import ImportedFeature
 from firnline.areas.geometry import round_vertices
 from firnline.areas.import_summary import ImportSummary
-from firnline.areas.names import select_display_name
+from firnline.areas.names import normalize_ref, select_display_name
 from firnline.areas.openskidata import (
     LiftProperties,
     LiftRecord,
@@ -44,7 +44,7 @@ def convert_line(properties: RunProperties | LiftProperties, line: SourceLine) -
         kind="lift" if properties.type == "lift" else "piste",
         vertices=round_vertices(np.array(line)),
         name=select_display_name(properties.name),
-        ref=properties.ref or None,
+        ref=normalize_ref(properties.ref),
         oneway=properties.oneway,
     )
     if properties.type == "lift":

@@ -19,6 +19,12 @@ def select_display_name(joined_variants: str | None) -> str | None:
     return next(filter(is_latin_script, variants), variants[0]) if variants else None
 
 
+def normalize_ref(ref: str | None) -> str | None:
+    """Writes the numbers of a shared section, such as "6 / 3b" or "6;3b", as "6, 3b"."""
+    numbers = dict.fromkeys(map(str.strip, re.split(r"[,;/]", ref or "")))
+    return ", ".join(filter(None, numbers)) or None
+
+
 def normalize_search_text(text: str) -> ColumnElement[str]:
     """Returns an SQL expression for `text` without case, diacritics or punctuation."""
     words = re.findall(r"[^\W_]+", unicodedata.normalize("NFKC", text).replace("İ", "i").casefold())
