@@ -1,10 +1,10 @@
 import { getDistanceM } from '@core/geo/distance';
-import type { LatLon } from '@core/geo/types';
+import type { BoundingBox, LatLon } from '@core/geo/types';
 
 import type { SkiArea } from './types';
 
-/** Returns 0 inside the area's `bbox`. */
-export function getDistanceToAreaM(position: LatLon, { bbox }: SkiArea): number {
+/** Returns 0 inside `bbox`. */
+export function getDistanceToBoundsM(position: LatLon, bbox: BoundingBox): number {
   const [west, south, east, north] = bbox;
   return getDistanceM(position, {
     lat: Math.min(Math.max(position.lat, south), north),

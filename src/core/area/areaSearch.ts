@@ -3,7 +3,7 @@ import { sort } from 'd3-array';
 
 import type { LatLon } from '@core/geo/types';
 
-import { getAreaSizeSquareDeg, getDistanceToAreaM } from './areaGeometry';
+import { getAreaSizeSquareDeg, getDistanceToBoundsM } from './areaGeometry';
 import type { AreaMatch, SkiArea } from './types';
 
 const MAX_RESULT_COUNT = 20;
@@ -30,7 +30,7 @@ export function splitSearchWords(text: string): string[] {
 }
 
 function createMatch(area: SkiArea, position: LatLon | null): AreaMatch {
-  return { area, distanceM: position && Math.round(getDistanceToAreaM(position, area)) };
+  return { area, distanceM: position && Math.round(getDistanceToBoundsM(position, area.bbox)) };
 }
 
 /** Nearest first. Of the areas that contain `position`, the smaller is first. */

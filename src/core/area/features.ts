@@ -26,3 +26,11 @@ export function getPisteKey({
 }: Pick<MapFeatureProperties, 'name' | 'ref'>): string | null {
   return ref ?? name;
 }
+
+/** A section that several pistes share has a `ref` such as "7, 5", and the key of each. */
+export function getPisteKeys({ name, ref }: Pick<MapFeatureProperties, 'name' | 'ref'>): string[] {
+  if (ref !== null) {
+    return ref.split(', ');
+  }
+  return name === null ? [] : [name];
+}

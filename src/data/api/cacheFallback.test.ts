@@ -1,0 +1,34 @@
+import { ServerUnreachableError } from '@core/errors/requestErrors';
+
+import { CACHE_FALLBACK_TIMEOUT_MS, resolveWithFallback } from './cacheFallback';
+
+const CACHE = { fallback: 'cache', hasCachedData: true };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test.each([
+  [true, 'cache'],
+  [false, 'server'],
+])('a slow request with hasCachedData=%s resolves from the %s', async (hasCachedData, expected) => {
+  const request = new Promise((resolve) => {
+    setTimeout(() => resolve('server'), 2 * CACHE_FALLBACK_TIMEOUT_MS);
+  });
+
+  const result = resolveWithFallback(request, { ...CACHE, hasCachedData });
+  await jest.runAllTimersAsync();
+
+  expect(await result).toBe(expected);
+});
+
+test('a request error resolves from the cache', async () => {
+  const request = Promise.reject(new ServerUnreachableError(null));
+
+  expect(await resolveWithFallback(request, CACHE)).toBe('cache');
+});
+
+test('any other error is rethrown', async () => {
+  await expect(resolveWithFallback(Promise.reject(new TypeError()), CACHE)).rejects.toThrow(
+    TypeError,
+  );
+});
