@@ -1,82 +1,66 @@
-import { groups, max, mean, pairs, sum } from 'd3-array';
-
 import type { MapFeature } from '@core/area/types';
-import { getDistanceM, toCoordinate } from '@core/geo/distance';
-import { MS_PER_SECOND } from '@core/time/constants';
 
+import { describeRun } from './describeRun';
 import { NO_EDITS } from './edits';
-import type { DayAnalysis, DayEdits, Run, TrackPoint } from './types';
+import { type AreaIndex, createAreaIndex } from './matching/areaIndex';
+import { matchLift } from './matching/matchLift';
+import { prepareSegments } from './passes/prepareSegments';
+import { classifySegment } from './sections/classifySegment';
+import { buildIntervals } from './sections/intervals';
+import { isExclusionReason, type Section } from './sections/section';
+import { addSection, toDayTotals, ZERO_TOTALS } from './totals';
+import type { DayAnalysis, DayEdits, Exclusion, Lap, LiftLabel, Run, TrackPoint } from './types';
+import { buildThumbnail } from './views/thumbnail';
 
 export interface AnalysisOptions {
+  /** Without them no lift ridden down is recognized, and runs and laps have no names. */
   features?: readonly MapFeature[];
   edits?: DayEdits;
 }
 
-interface Step {
-  startT: number;
-  endT: number;
-  distanceM: number;
-  dropM: number;
-  speedKmh: number;
+function describeExclusion(section: Section, area: AreaIndex): Exclusion | null {
+  if (!isExclusionReason(section.kind)) return null;
+  return {
+    reason: section.kind,
+    startT: section.startT,
+    endT: section.endT,
+    distanceM: Math.round(section.distanceM),
+    verticalM: Math.round(section.verticalM),
+    lift: section.kind === 'liftDown' ? matchLift(section.samples, area.lifts) : null,
+  };
 }
 
-function getSteps(points: TrackPoint[]): Step[] {
-  const smoothed = points.map((point, index) => ({
-    ...point,
-    altM: mean(points.slice(Math.max(0, index - 2), index + 3), ({ altM }) => altM) ?? 0,
-  }));
-  return pairs(smoothed, (from, to) => {
-    const distanceM = getDistanceM(from, to);
-    const speedKmh = (3600 * distanceM) / (to.t - from.t);
-    return { startT: from.t, endT: to.t, distanceM, dropM: from.altM - to.altM, speedKmh };
-  }).filter(({ speedKmh }) => speedKmh >= 1 && speedKmh <= 150);
-}
-
-function findRuns(steps: Step[]): Run[] {
-  const descents: Step[][] = [];
-  for (const step of steps.filter(({ dropM }) => dropM > 0)) {
-    const lastEndT = descents.at(-1)?.at(-1)?.endT ?? -Infinity;
-    if (step.startT - lastEndT > 55 * MS_PER_SECOND) descents.push([]);
-    descents.at(-1)?.push(step);
-  }
-  return descents
-    .map((descent) => ({
-      startT: descent[0]?.startT ?? 0,
-      endT: descent.at(-1)?.endT ?? 0,
-      distanceM: Math.round(sum(descent, (step) => step.distanceM)),
-      verticalM: Math.round(sum(descent, (step) => step.dropM)),
-      avgSpeedKmh: Math.round(mean(descent, (step) => step.speedKmh) ?? 0),
-      maxSpeedKmh: Math.round(max(descent, (step) => step.speedKmh) ?? 0),
-    }))
-    .filter((run) => run.verticalM >= 20 && run.endT - run.startT >= 30 * MS_PER_SECOND)
-    .map((run, index) => ({ ...run, index, lapIndex: index, pistes: [] }));
-}
-
+/** Applies the rules of docs/track-rules.md to the points of one day. */
 export function analyzeTrack(
   points: readonly TrackPoint[],
-  { edits = NO_EDITS }: AnalysisOptions = {},
+  { features = [], edits = NO_EDITS }: AnalysisOptions = {},
 ): DayAnalysis {
-  const accuratePoints = points.filter(({ accuracyM }) => (accuracyM ?? 0) <= 30);
-  const segments = groups(accuratePoints, (point) => point.segmentIndex).map(([, group]) => group);
-  const steps = segments.flatMap(getSteps);
-  const runs = findRuns(steps);
-  const stride = Math.ceil(accuratePoints.length / 120);
+  const area = createAreaIndex(features);
+  const sections = prepareSegments(points, edits.trim).flatMap((segment) =>
+    classifySegment(segment, { area, edits }),
+  );
+
+  const runs: Run[] = [];
+  const laps: Lap[] = [];
+  let totals = ZERO_TOTALS;
+  let lift: LiftLabel | null = null;
+  for (const section of sections) {
+    totals = addSection(totals, section);
+    if (section.kind === 'lift') lift = matchLift(section.samples, area.lifts);
+    if (section.kind === 'run') runs.push(describeRun(section, totals, area));
+    if (totals.lapCount > laps.length) {
+      laps.push({ index: laps.length, lift });
+      lift = null;
+    }
+  }
+
   return {
-    distanceM: Math.round(sum(steps, (step) => step.distanceM)),
-    verticalM: Math.round(sum(steps, (step) => Math.max(0, step.dropM))),
-    movingSec: Math.round(sum(steps, (step) => step.endT - step.startT) / MS_PER_SECOND),
-    maxSpeedKmh: max(runs, (run) => run.maxSpeedKmh) ?? 0,
-    runCount: runs.length,
-    lapCount: runs.length,
-    runDistanceM: sum(runs, (run) => run.distanceM),
-    runVerticalM: sum(runs, (run) => run.verticalM),
+    ...toDayTotals(totals),
     runs,
-    laps: runs.map(({ index }) => ({ index, lift: null })),
-    intervals: runs.map(({ startT, endT }) => ({ kind: 'run', startT, endT })),
-    exclusions: [],
+    laps,
+    intervals: buildIntervals(sections),
+    exclusions: sections.flatMap((section) => describeExclusion(section, area) ?? []),
     edits,
-    thumbnail: segments
-      .map((segment) => segment.filter((_, index) => index % stride === 0).map(toCoordinate))
-      .filter((line) => line.length > 1),
+    thumbnail: buildThumbnail(sections),
   };
 }

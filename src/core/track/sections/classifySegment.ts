@@ -1,0 +1,75 @@
+import type { AreaIndex } from '../matching/areaIndex';
+import { findLongGaps } from '../passes/gaps';
+import { findRests } from '../passes/movement';
+import { type IndexRange, partitionSamples, sliceSamples } from '../sampleRanges';
+import { getTimeRange, type Sample } from '../samples';
+import type { DayEdits, TimeRange } from '../types';
+import { findDescents, isLiftRide, isRun } from './descents';
+import { joinLeadIns } from './leadIns';
+import { findLiftDownRides } from './liftDown';
+import { createSection, type Section } from './section';
+import { findDrives } from './vehicle';
+
+interface ClassificationContext {
+  area: AreaIndex;
+  edits: DayEdits;
+}
+
+/** Tests the midpoint, so that an edit still applies after a trim has moved an end of `samples`. */
+function isCoveredBy(samples: readonly Sample[], ranges: readonly TimeRange[]): boolean {
+  const { startT, endT } = getTimeRange(samples);
+  const middleT = (startT + endT) / 2;
+  return ranges.some((range) => range.startT <= middleT && middleT <= range.endT);
+}
+
+function omitIncludedRanges(
+  samples: Sample[],
+  ranges: IndexRange[],
+  edits: DayEdits,
+): IndexRange[] {
+  return ranges.filter((range) => !isCoveredBy(sliceSamples(samples, range), edits.includedRanges));
+}
+
+function classifyNonDescent(samples: Sample[]): Section {
+  return createSection(isLiftRide(samples) ? 'lift' : 'traverse', samples);
+}
+
+function classifyDescent(descent: Sample[], { area, edits }: ClassificationContext): Section[] {
+  const rides = omitIncludedRanges(descent, findLiftDownRides(descent, area.lifts), edits);
+  return partitionSamples(descent, rides).map(({ samples, isInRange }) => {
+    if (isInRange) return createSection('liftDown', samples);
+    return createSection(isRun(samples) ? 'run' : 'traverse', samples);
+  });
+}
+
+function splitAtDescents(movement: Sample[], context: ClassificationContext): Section[] {
+  return partitionSamples(movement, findDescents(movement)).flatMap(({ samples, isInRange }) =>
+    isInRange ? classifyDescent(samples, context) : classifyNonDescent(samples),
+  );
+}
+
+function splitAtLongGaps(movement: Sample[], context: ClassificationContext): Section[] {
+  return partitionSamples(movement, findLongGaps(movement)).flatMap(({ samples, isInRange }) =>
+    isInRange ? classifyNonDescent(samples) : splitAtDescents(samples, context),
+  );
+}
+
+function splitAtDrives(movement: Sample[], context: ClassificationContext): Section[] {
+  const drives = omitIncludedRanges(movement, findDrives(movement, context.area), context.edits);
+  return partitionSamples(movement, drives).flatMap(({ samples, isInRange }) =>
+    isInRange ? createSection('vehicle', samples) : splitAtLongGaps(samples, context),
+  );
+}
+
+/** Covers a segment with sections. It splits at rests, drives, long gaps and descents, in that order. */
+export function classifySegment(segment: Sample[], context: ClassificationContext): Section[] {
+  const sections = partitionSamples(segment, findRests(segment)).flatMap(
+    ({ samples, isInRange }) =>
+      isInRange ? createSection('rest', samples) : splitAtDrives(samples, context),
+  );
+  return joinLeadIns(sections).map((section) => {
+    const isExcluded =
+      section.kind === 'run' && isCoveredBy(section.samples, context.edits.excludedRanges);
+    return isExcluded ? { ...section, kind: 'userExcluded' } : section;
+  });
+}

@@ -1,0 +1,71 @@
+import { MIN_DROP_M } from '../passes/altitude';
+import { type IndexRange } from '../sampleRanges';
+import { getClimbM, getDurationSec, getSample, type Sample } from '../samples';
+
+const MAX_CLIMB_IN_RUN_M = 10;
+const MIN_RUN_SEC = 30;
+const MIN_RUN_VERTICAL_M = 20;
+const MIN_LIFT_SEC = 30;
+
+/** Returns the end of the level run-out that follows the lowest point of a descent. */
+function findRunOutEndIndex(samples: readonly Sample[], bottomIndex: number): number {
+  const maxAltM = getSample(samples, bottomIndex).altM + MIN_DROP_M;
+  for (let index = bottomIndex + 1; index < samples.length; index += 1) {
+    const { altM, isMoving } = getSample(samples, index);
+    if (!isMoving || altM >= maxAltM) return index - 1;
+  }
+  return samples.length - 1;
+}
+
+/**
+ * Finds the descents between two rests. Each extends from its summit to a climb of more than 10 m
+ * or to the last sample, and includes the level ground at its ends.
+ */
+export function findDescents(samples: readonly Sample[]): IndexRange[] {
+  const descents: IndexRange[] = [];
+  let summit = { index: 0, altM: getSample(samples, 0).altM };
+  let bottom: typeof summit | null = null;
+  for (let index = 1; index < samples.length; index += 1) {
+    const { altM, isMoving } = getSample(samples, index);
+    if (bottom === null) {
+      const isWaitingAtSummit = !isMoving && summit.index === index - 1;
+      if (altM >= summit.altM || isWaitingAtSummit) summit = { index, altM };
+      else if (summit.altM - altM > MAX_CLIMB_IN_RUN_M) bottom = { index, altM };
+    } else if (isMoving && altM < bottom.altM) {
+      bottom = { index, altM };
+    } else if (isMoving && altM - bottom.altM > MAX_CLIMB_IN_RUN_M) {
+      descents.push({
+        startIndex: summit.index,
+        endIndex: findRunOutEndIndex(samples, bottom.index),
+      });
+      summit = { index, altM };
+      bottom = null;
+    }
+  }
+  if (bottom) descents.push({ startIndex: summit.index, endIndex: samples.length - 1 });
+  const [first] = descents;
+  if (first && getClimbM(samples.slice(0, first.startIndex + 1)) < MIN_DROP_M) first.startIndex = 0;
+  return descents;
+}
+
+function getHighestSample(samples: readonly Sample[]): Sample {
+  return samples.reduce((highest, sample) => (sample.altM >= highest.altM ? sample : highest));
+}
+
+function getLowestSample(samples: readonly Sample[]): Sample {
+  return samples.reduce((lowest, sample) => (sample.altM < lowest.altM ? sample : lowest));
+}
+
+/** Judges the part from the highest to the lowest point: level ground does not make a descent last. */
+export function isRun(descent: readonly Sample[]): boolean {
+  const drop = [getHighestSample(descent), getLowestSample(descent)];
+  return getDurationSec(drop) >= MIN_RUN_SEC && -getClimbM(drop) >= MIN_RUN_VERTICAL_M;
+}
+
+/** `samples` must hold no descent, so that their altitude range is a climb. */
+export function isLiftRide(samples: readonly Sample[]): boolean {
+  const climbM = getHighestSample(samples).altM - getLowestSample(samples).altM;
+  return (
+    getDurationSec(samples) >= MIN_LIFT_SEC && getClimbM(samples) > 0 && climbM > MAX_CLIMB_IN_RUN_M
+  );
+}

@@ -1,0 +1,45 @@
+import { max } from 'd3-array';
+
+import { getVerticalM } from '../passes/altitude';
+import { LONG_GAP_SEC } from '../passes/gaps';
+import { getAverageSpeedsMs } from '../passes/speed';
+import { getTimeRange, type Sample } from '../samples';
+import type { Exclusion, TimeRange } from '../types';
+
+/** A traverse is any movement that counts and is neither a run nor a lift ride. */
+export type SectionKind = 'run' | 'lift' | 'traverse' | 'rest' | Exclusion['reason'];
+
+/** A classified and measured part of a track. Figures are not rounded. */
+export interface Section extends TimeRange {
+  kind: SectionKind;
+  samples: Sample[];
+  distanceM: number;
+  verticalM: number;
+  movingSec: number;
+  /** Measured for runs and traverses only. */
+  maxSpeedMs: number;
+}
+
+export function isExclusionReason(kind: SectionKind): kind is Exclusion['reason'] {
+  return kind === 'liftDown' || kind === 'vehicle' || kind === 'userExcluded';
+}
+
+export function createSection(kind: SectionKind, samples: Sample[]): Section {
+  let distanceM = 0;
+  let movingSec = 0;
+  for (const sample of samples.slice(1)) {
+    if (!sample.isMoving) continue;
+    distanceM += sample.stepM;
+    if (sample.stepSec <= LONG_GAP_SEC) movingSec += sample.stepSec;
+  }
+  const isSkiing = kind === 'run' || kind === 'traverse';
+  return {
+    kind,
+    samples,
+    ...getTimeRange(samples),
+    distanceM,
+    verticalM: distanceM > 0 ? getVerticalM(samples) : 0,
+    movingSec,
+    maxSpeedMs: isSkiing ? (max(getAverageSpeedsMs(samples)) ?? 0) : 0,
+  };
+}
