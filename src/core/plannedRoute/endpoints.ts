@@ -6,6 +6,7 @@ import { getLateEntryCost, getSkippingCost, getTransferCost, getWalkingCost } fr
 import { sampleLine } from './directedLine';
 import type { DirectedLine, LinePosition } from './directedLine';
 import {
+  getGapDifficultyRank,
   getGapLimits,
   isPassableElevationChange,
   selectNearestPerLine,
