@@ -13,3 +13,8 @@ export function normalizeTitle(text: string): string {
   }
   return title;
 }
+
+/** For a name from a file, whose length must not prevent the import. */
+export function truncateTitle(text: string): string {
+  return normalizeTitle(Array.from(text.trim()).slice(0, MAX_TITLE_LENGTH).join(''));
+}

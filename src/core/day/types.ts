@@ -13,7 +13,6 @@ export interface ActiveDay {
   segmentStartedAt: number;
   /** The duration of the segments that have ended. */
   closedDurationMs: number;
-  pointCount: number;
 }
 
 export interface DayHeader {

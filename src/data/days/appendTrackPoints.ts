@@ -1,0 +1,61 @@
+import { PointLimitError } from '@core/day/activeDay';
+import type { TrackFix } from '@core/day/types';
+import { MAX_POINT_COUNT, type TrackPoint } from '@core/track/types';
+import { roundTrackPoint } from '@core/trackFile/trackCodec';
+import { migrateDatabase } from '@data/database/migrate';
+import type { UserScope } from '@data/sync/types';
+import type { SqlDatabase } from '@services/sqlDatabase';
+
+interface RecordingDay {
+  userId: string;
+  segmentIndex: number;
+  pointCount: number;
+}
+
+/** Returns 0 for a point with a repeated timestamp or an invalid position, else 1. */
+async function insertPoint({ executor, userId }: UserScope, point: TrackPoint): Promise<number> {
+  const { t, lat, lon, altM, accuracyM, speedMs, segmentIndex } = point;
+  const insertedRows = await executor.queryRows(
+    `INSERT OR IGNORE INTO active_day_points
+       (user_id, t, lat, lon, alt_m, accuracy_m, speed_ms, segment_index)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?) RETURNING t`,
+    [userId, t, lat, lon, altM, accuracyM, speedMs, segmentIndex],
+  );
+  return insertedRows.length;
+}
+
+/**
+ * Stores fixes in the day that is recording. Needs no session or store, so the location task can
+ * call it when the system starts it without a UI. Resolves with false if no day is recording.
+ *
+ * @throws PointLimitError
+ */
+export async function appendTrackPoints(
+  database: SqlDatabase,
+  fixes: readonly TrackFix[],
+): Promise<boolean> {
+  await migrateDatabase(database);
+  return database.runTransaction(async (executor) => {
+    const [day] = await executor.queryRows<RecordingDay>(
+      `SELECT user_id AS userId, segment_index AS segmentIndex, point_count AS pointCount
+       FROM active_days WHERE state = 'recording'`,
+    );
+    if (!day) {
+      return false;
+    }
+    const { userId, segmentIndex } = day;
+    let { pointCount } = day;
+    if (pointCount >= MAX_POINT_COUNT) {
+      throw new PointLimitError();
+    }
+    for (const fix of fixes.slice(0, MAX_POINT_COUNT - pointCount)) {
+      const point = roundTrackPoint({ ...fix, segmentIndex });
+      pointCount += await insertPoint({ executor, userId }, point);
+    }
+    await executor.execute('UPDATE active_days SET point_count = ? WHERE user_id = ?', [
+      pointCount,
+      userId,
+    ]);
+    return true;
+  });
+}

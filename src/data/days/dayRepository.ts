@@ -1,0 +1,105 @@
+import { summarizeDay } from '@core/day/summary';
+import type { DaySummary, SkiDay } from '@core/day/types';
+import type { TimeRange } from '@core/track/types';
+import type { ApiSchemas } from '@data/api/client';
+import { incrementChangeCount, selectRows } from '@data/sync/collectionRows';
+import type { UserScope } from '@data/sync/types';
+
+/** Where the map of a day's analysis came from. `server` also covers a day outside every area. */
+export type MapSource = 'none' | 'cache' | 'server';
+
+/** `backup` reflects only whether the server has the track. Without `ids`, lists every day. */
+export async function listDaySummaries(
+  scope: UserScope,
+  ids?: readonly string[],
+): Promise<DaySummary[]> {
+  const rows = await selectRows<{ summaryJson: string; isTrackUploaded: number }>(scope, 'days', {
+    columns: 'summary_json AS summaryJson, is_track_uploaded AS isTrackUploaded',
+    ids,
+  });
+  return rows.map((row) => ({
+    ...JSON.parse(row.summaryJson),
+    backup: { state: row.isTrackUploaded ? 'synced' : 'pending' },
+  }));
+}
+
+export async function readDay({ executor, userId }: UserScope, id: string): Promise<SkiDay | null> {
+  const [row] = await executor.queryRows<{ dayJson: string }>(
+    'SELECT day_json AS dayJson FROM days WHERE user_id = ? AND id = ?',
+    [userId, id],
+  );
+  return row ? JSON.parse(row.dayJson) : null;
+}
+
+export async function findOverlappingDayId(
+  { executor, userId }: UserScope,
+  { startT, endT }: TimeRange,
+): Promise<string | null> {
+  const [row] = await executor.queryRows<{ id: string }>(
+    'SELECT id FROM days WHERE user_id = ? AND started_at < ? AND ended_at > ? LIMIT 1',
+    [userId, endT, startT],
+  );
+  return row?.id ?? null;
+}
+
+function writeDay({ executor, userId }: UserScope, day: SkiDay): Promise<void> {
+  const summaryJson = JSON.stringify(summarizeDay(day));
+  return executor.execute(
+    `INSERT INTO days (user_id, id, started_at, ended_at, summary_json, day_json)
+     VALUES (?, ?, ?, ?, ?, ?)
+     ON CONFLICT DO UPDATE SET summary_json = excluded.summary_json, day_json = excluded.day_json`,
+    [userId, day.id, day.startedAt, day.endedAt, summaryJson, JSON.stringify(day)],
+  );
+}
+
+/** Stores a change made on this device. */
+export async function saveDay(scope: UserScope, day: SkiDay): Promise<void> {
+  await writeDay(scope, day);
+  await incrementChangeCount(scope, 'days', day.id);
+}
+
+/** Does nothing if the day has been deleted. */
+export async function updateDay(
+  scope: UserScope,
+  id: string,
+  getChanges: (day: SkiDay) => Partial<SkiDay>,
+): Promise<void> {
+  const day = await readDay(scope, id);
+  if (day) {
+    await saveDay(scope, { ...day, ...getChanges(day) });
+  }
+}
+
+export async function writeServerDay(
+  scope: UserScope,
+  { hasTrack, ...day }: ApiSchemas['DayResponse'],
+): Promise<void> {
+  await writeDay(scope, day);
+  await scope.executor.execute(
+    'UPDATE days SET is_track_uploaded = ? WHERE user_id = ? AND id = ?',
+    [Number(hasTrack), scope.userId, day.id],
+  );
+}
+
+export function setMapSource(
+  { executor, userId }: UserScope,
+  id: string,
+  mapSource: MapSource,
+): Promise<void> {
+  return executor.execute('UPDATE days SET map_source = ? WHERE user_id = ? AND id = ?', [
+    mapSource,
+    userId,
+    id,
+  ]);
+}
+
+export async function readMapSource(
+  { executor, userId }: UserScope,
+  id: string,
+): Promise<MapSource | null> {
+  const [row] = await executor.queryRows<{ mapSource: MapSource }>(
+    'SELECT map_source AS mapSource FROM days WHERE user_id = ? AND id = ?',
+    [userId, id],
+  );
+  return row?.mapSource ?? null;
+}

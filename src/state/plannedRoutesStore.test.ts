@@ -1,0 +1,55 @@
+import { MS_PER_HOUR } from '@core/time/constants';
+import { buildPlannedRoute } from '@test/factories/plannedRoutes';
+import { createSyncFixture, flushPendingWork } from '@test/syncFixture';
+
+const ROUTE = buildPlannedRoute();
+
+async function shareRoute() {
+  const { launchDevice, server } = createSyncFixture();
+  const [first, second] = [await launchDevice(), await launchDevice()];
+  const id = await first.plannedRoutesStore.getState().saveRoute(ROUTE);
+  await flushPendingWork();
+  return { first, second, id, server };
+}
+
+test('a saved route reaches the other device with its geometry', async () => {
+  const { second, id } = await shareRoute();
+
+  expect(second.plannedRoutesStore.getState().routes).toMatchObject([
+    { id, steps: ROUTE.steps, backup: { state: 'synced' } },
+  ]);
+});
+
+test('the newer rename wins although the older one is uploaded last', async () => {
+  const { first, second, id, server } = await shareRoute();
+  await Promise.all([first.setOnline(false), second.setOnline(false)]);
+  await second.plannedRoutesStore.getState().renameRoute(id, 'Older');
+  first.services.clock.advanceTime(MS_PER_HOUR);
+  server.clock.advanceTime(MS_PER_HOUR);
+  await first.plannedRoutesStore.getState().renameRoute(id, 'Newer');
+
+  await first.setOnline(true);
+  await second.setOnline(true);
+
+  expect(second.plannedRoutesStore.getState().routes).toMatchObject([{ name: 'Newer' }]);
+});
+
+test('saving a route that another device has deleted adds a new one', async () => {
+  const { first, second, id } = await shareRoute();
+  await first.plannedRoutesStore.getState().deleteRoute(id);
+  await flushPendingWork();
+
+  const savedId = await second.plannedRoutesStore.getState().saveRoute({ ...ROUTE, id });
+  await flushPendingWork();
+
+  expect(first.plannedRoutesStore.getState().routes).toMatchObject([{ id: savedId }]);
+});
+
+test('refuses a route above the feature limit', async () => {
+  const { first } = await shareRoute();
+  const steps = Array.from({ length: 501 }, () => ROUTE.steps).flat();
+
+  await expect(first.plannedRoutesStore.getState().saveRoute({ ...ROUTE, steps })).rejects.toThrow(
+    'MAX_ROUTE_FEATURE_COUNT=500',
+  );
+});
