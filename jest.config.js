@@ -1,7 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 /** Packages published only as ES modules, which Jest must transform. */
-const ESM_PACKAGES = '@formatjs|@scure|d3-|internmap|flatbush|flatqueue';
+const ESM_PACKAGES = '@formatjs|@scure|d3-|internmap|flatbush|flatqueue|saxen';
 
 const sharedOptions = {
   roots: ['<rootDir>/app', '<rootDir>/dev', '<rootDir>/scripts', '<rootDir>/src', '<rootDir>/test'],

@@ -50,7 +50,7 @@ export function createApiClient(
 }
 
 type ApiResult<Data> = { response: Response } & (
-  { data: Data; error?: never } | { data?: never; error: ApiSchemas['ErrorResponse'] }
+  { data: Data; error?: never } | { error: ApiSchemas['ErrorResponse'] }
 );
 
 /** Returns the response body, or throws `ApiError` or `ServerUnreachableError`. */
