@@ -1,3 +1,4 @@
+import { intersectsBounds } from '@core/area/areaGeometry';
 import { filterAreasByName, rankAreasByDistance } from '@core/area/areaSearch';
 import type { MapFeature, SkiArea } from '@core/area/types';
 import type { ApiSchemas } from '@data/api/client';
@@ -20,9 +21,7 @@ function findMatches(areas: SkiArea[], parameters: URLSearchParams) {
   }
   const [west = NaN, south = NaN, east = NaN, north = NaN] = parameters.getAll('bbox').map(Number);
   return areas
-    .filter(
-      ({ bbox }) => bbox[0] <= east && bbox[1] <= north && bbox[2] >= west && bbox[3] >= south,
-    )
+    .filter((area) => intersectsBounds(area, [west, south, east, north]))
     .map((area) => ({ area, distanceM: null }));
 }
 

@@ -63,13 +63,8 @@ def assemble_areas(
 
 def unlist_closed_areas(rows: Iterable[SkiArea], area_properties: Sequence[AreaProperties]) -> int:
     """Returns the number of rows unlisted. An area that is merely absent stays listed."""
-    closed_keys = {
-        key
-        for properties in area_properties
-        if properties.status != "operating"
-        for key in properties.source_keys
-    }
     # The keys are sorted, so the first is the OpenStreetMap element where there is one.
+    closed_keys = {area.source_keys[0] for area in area_properties if area.status != "operating"}
     closed_rows = [row for row in rows if row.is_listed and row.source_keys[0] in closed_keys]
     for row in closed_rows:
         row.is_listed = False

@@ -5,7 +5,7 @@ from datetime import date
 from statistics import median_low
 from typing import Annotated, Self
 
-from pydantic import AfterValidator, BaseModel, NaiveDatetime, TypeAdapter, model_validator
+from pydantic import AfterValidator, BaseModel, Field, NaiveDatetime, TypeAdapter, model_validator
 
 from firnline.forecasts.provider import FORECAST_DAY_COUNT
 from firnline.forecasts.schemas import CurrentConditions, Forecast, ForecastDay
@@ -59,16 +59,15 @@ class LocationValues(BaseModel):
     hourly: HourlyValues
 
 
-def require_equal_hours(
-    locations: tuple[LocationValues, LocationValues],
-) -> tuple[LocationValues, LocationValues]:
-    if locations[0].hourly.time != locations[1].hourly.time:
+def require_equal_hours(locations: list[LocationValues]) -> list[LocationValues]:
+    if locations[0].hourly.time != locations[-1].hourly.time:
         raise ValueError("hourly.time differs between the base and the top")
     return locations
 
 
-RESPONSE_ADAPTER = TypeAdapter[tuple[LocationValues, LocationValues]](
-    Annotated[tuple[LocationValues, LocationValues], AfterValidator(require_equal_hours)]
+# The locations are in request order, from the base to the top.
+RESPONSE_ADAPTER = TypeAdapter[list[LocationValues]](
+    Annotated[list[LocationValues], Field(min_length=2), AfterValidator(require_equal_hours)]
 )
 
 
@@ -108,7 +107,7 @@ def aggregate_day(day: date, base: HourlyValues, top: HourlyValues) -> ForecastD
 
 def parse_forecast(response_body: bytes) -> Forecast | None:
     """Returns None for a response without temperatures. Raises `ValidationError`."""
-    base, top = RESPONSE_ADAPTER.validate_json(response_body)
+    base, *_, top = RESPONSE_ADAPTER.validate_json(response_body)
     today = top.current.time.date()
     dates = sorted({time.date() for time in top.hourly.time if time.date() >= today})
     days = [aggregate_day(day, base.hourly, top.hourly) for day in dates[:FORECAST_DAY_COUNT]]

@@ -16,3 +16,10 @@ export function getDistanceToBoundsM(position: LatLon, bbox: BoundingBox): numbe
 export function getAreaSizeSquareDeg({ bbox: [west, south, east, north] }: SkiArea): number {
   return (east - west) * (north - south);
 }
+
+export function intersectsBounds(
+  { bbox }: SkiArea,
+  [west, south, east, north]: BoundingBox,
+): boolean {
+  return bbox[0] <= east && bbox[1] <= north && bbox[2] >= west && bbox[3] >= south;
+}

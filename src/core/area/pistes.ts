@@ -28,11 +28,11 @@ function getOwnParts(parts: readonly LineFeature[]): readonly LineFeature[] {
 }
 
 function getMainProperties(parts: readonly LineFeature[]): MapFeatureProperties | undefined {
-  return greatest(
-    getOwnParts(parts),
-    (first, second) =>
-      getLineLengthM(first.geometry.coordinates) - getLineLengthM(second.geometry.coordinates),
-  )?.properties;
+  const ownParts = getOwnParts(parts);
+  if (ownParts.length === 1) {
+    return ownParts[0]?.properties;
+  }
+  return greatest(ownParts, ({ geometry }) => getLineLengthM(geometry.coordinates))?.properties;
 }
 
 function splitDisconnectedParts([firstPart, ...otherParts]: LineFeature[]): LineFeature[][] {

@@ -107,6 +107,15 @@ test('rejects a bounds query offline rather than report no area', async () => {
   await expect(offlineCatalog.findAreasInBounds(AREA.bbox)).rejects.toThrow(ServerUnreachableError);
 });
 
+test('keeps exact bounds out of the URL', async () => {
+  const { services, catalog } = await setUpCatalog();
+  const fetchSpy = jest.spyOn(services.network, 'fetch');
+
+  await catalog.findAreasInBounds([14.01234, 46.01234, 14.01235, 46.01235]);
+
+  expect(fetchSpy.mock.lastCall?.[0].url).toMatch(/\?bbox=14&bbox=46&bbox=14\.1&bbox=46\.1$/);
+});
+
 test('finds the cached areas that intersect a bounding box', async () => {
   const { areaData, catalog } = await setUpCatalog();
   areaData.addArea(buildArea({ id: 'distant', bbox: [15, 46, 15.1, 46.1] }));

@@ -1,3 +1,4 @@
+import { intersectsBounds } from '@core/area/areaGeometry';
 import { filterAreasByName, rankAreasByDistance, splitSearchWords } from '@core/area/areaSearch';
 import type { MapLayers } from '@core/area/mapLayers';
 import type { AreaMatch, AreaSearchResult, MapFeature, SkiArea } from '@core/area/types';
@@ -12,6 +13,8 @@ import { createFeatureCache } from './featureCache';
 
 /** About 100 m. URLs end up in access logs, so they carry no exact position. */
 const POSITION_DECIMAL_COUNT = 3;
+/** About 10 km: the bounds of a recording can be someone's home. */
+const BBOX_STEPS_PER_DEGREE = 10;
 
 /**
  * `getArea`, `getFeatures` and `getMapLayers` send a request only when nothing is cached; the
@@ -43,6 +46,16 @@ function roundPosition({ lat, lon }: LatLon): LatLon {
     lat: Number(lat.toFixed(POSITION_DECIMAL_COUNT)),
     lon: Number(lon.toFixed(POSITION_DECIMAL_COUNT)),
   };
+}
+
+function roundBoundsOutward([west, south, east, north]: BoundingBox): BoundingBox {
+  const steps = BBOX_STEPS_PER_DEGREE;
+  return [
+    Math.floor(west * steps) / steps,
+    Math.floor(south * steps) / steps,
+    Math.ceil(east * steps) / steps,
+    Math.ceil(north * steps) / steps,
+  ];
 }
 
 export function createAreaCatalog({ api, services, userId }: AccountContext): AreaCatalog {
@@ -99,7 +112,8 @@ export function createAreaCatalog({ api, services, userId }: AccountContext): Ar
     },
 
     async findAreasInBounds(bbox) {
-      return (await downloadMatches({ bbox })).map(({ area }) => area);
+      const matches = await downloadMatches({ bbox: roundBoundsOutward(bbox) });
+      return matches.map(({ area }) => area).filter((area) => intersectsBounds(area, bbox));
     },
 
     async findNearestAreas(position) {

@@ -3,7 +3,7 @@ import type { SkiArea } from '@core/area/types';
 import type { BoundingBox } from '@core/geo/types';
 import type { SqlExecutor, SqlValue } from '@services/sqlDatabase';
 
-export const MAX_RECENT_AREA_COUNT = 8;
+const MAX_RECENT_AREA_COUNT = 8;
 
 interface FeaturesRow {
   dataVersion: number;
