@@ -41,4 +41,4 @@ def compute_clearing_share(surface: Surface) -> FloatArray:
         (scale, 0, left_px, 0, scale, top_px),
         Image.Resampling.BILINEAR,
     )
-    return np.asarray(samples) / 255
+    return np.asarray(samples, np.float64) / 255

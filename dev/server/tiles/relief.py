@@ -36,7 +36,8 @@ def compute_contour_darkness(surface: Surface, interval_m: float) -> FloatArray:
     index_interval_m = interval_m * CONTOURS_PER_INDEX_CONTOUR
     contours = compute_line_coverage(elevation_m, rise_per_pixel_m, interval_m, 1.1)
     index_contours = compute_line_coverage(elevation_m, rise_per_pixel_m, index_interval_m, 1.6)
-    return np.maximum(0.2 * contours, 0.3 * index_contours)
+    darkness: FloatArray = np.maximum(0.2 * contours, 0.3 * index_contours)
+    return darkness
 
 
 def render_relief(surface: Surface) -> Image.Image:
