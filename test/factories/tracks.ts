@@ -126,3 +126,22 @@ export function buildLongDay({
   const legs = Array.from({ length: Math.ceil(pointCount / lapSec) }, () => lapLegs).flat();
   return buildTrack(legs, { noiseSeed: 1, ...options }).slice(0, pointCount);
 }
+
+/** 50 km/h on a road that falls by 2%, unless overridden. */
+export function buildDrive(overrides: LegOptions = {}): TrackLeg {
+  return buildDescent({
+    verticalM: 100,
+    distanceM: 5000,
+    durationSec: 360,
+    turnDeg: 20,
+    ...overrides,
+  });
+}
+
+export function getTrackTime(elapsedSec: number): number {
+  return TRACK_START_T + elapsedSec * MS_PER_SECOND;
+}
+
+export function moveNorth(point: TrackPoint, distanceM: number): TrackPoint {
+  return { ...point, lat: point.lat + distanceM / METERS_PER_DEGREE_LAT };
+}

@@ -1,12 +1,9 @@
-import { bisector } from 'd3-array';
-
 import type { LatLon } from '@core/geo/types';
 
 import { getSample, type Sample } from './samples';
 import type { TimeRange } from './types';
 
-const pathBisector = bisector((sample: Sample) => sample.pathM);
-const timeBisector = bisector((sample: Sample) => sample.t);
+const MIN_RANGE_LENGTH_M = 1;
 
 /** Both ends are inclusive. */
 export interface IndexRange {
@@ -18,13 +15,30 @@ export function sliceSamples(samples: readonly Sample[], range: IndexRange): Sam
   return samples.slice(range.startIndex, range.endIndex + 1);
 }
 
-/** Returns the index of the first sample at or after `t`, or `samples.length` if there is none. */
-export function findIndexAtTime(samples: readonly Sample[], t: number): number {
-  return timeBisector.left(samples, t);
+/**
+ * Returns the index of the first sample whose ascending `field` is at least `value`, else
+ * `samples.length`. Without a JIT this is several times faster than a bisector's callbacks.
+ */
+export function findFirstIndex(
+  samples: readonly Sample[],
+  field: 't' | 'pathM' | 'longStepCount',
+  value: number,
+): number {
+  let lowIndex = 0;
+  let highIndex = samples.length;
+  while (lowIndex < highIndex) {
+    const index = (lowIndex + highIndex) >> 1;
+    if ((samples[index]?.[field] ?? value) < value) lowIndex = index + 1;
+    else highIndex = index;
+  }
+  return lowIndex;
 }
 
 export function sliceByTime(samples: readonly Sample[], { startT, endT }: TimeRange): Sample[] {
-  return samples.slice(findIndexAtTime(samples, startT), timeBisector.right(samples, endT));
+  return samples.slice(
+    findFirstIndex(samples, 't', startT),
+    findFirstIndex(samples, 't', endT + 1),
+  );
 }
 
 /** Returns the longest ranges whose every step satisfies `predicate`. */
@@ -33,17 +47,13 @@ export function findStepRanges(
   predicate: (sample: Sample) => boolean,
 ): IndexRange[] {
   const ranges: IndexRange[] = [];
-  let openRange: IndexRange | null = null;
-  samples.forEach((sample, index) => {
-    if (index === 0 || !predicate(sample)) {
-      openRange = null;
-    } else if (openRange) {
-      openRange.endIndex = index;
-    } else {
-      openRange = { startIndex: index - 1, endIndex: index };
-      ranges.push(openRange);
-    }
-  });
+  let startIndex = 0;
+  for (let index = 1; index <= samples.length; index += 1) {
+    const sample = samples[index];
+    if (sample && predicate(sample)) continue;
+    if (index - 1 > startIndex) ranges.push({ startIndex, endIndex: index - 1 });
+    startIndex = index;
+  }
   return ranges;
 }
 
@@ -70,8 +80,8 @@ export function splitByDistance(samples: readonly Sample[], lengthM: number): In
   const lastIndex = samples.length - 1;
   let startIndex = 0;
   while (startIndex < lastIndex) {
-    const endPathM = getSample(samples, startIndex).pathM + lengthM;
-    const endIndex = pathBisector.left(samples, endPathM, startIndex + 1, lastIndex);
+    const endPathM = getSample(samples, startIndex).pathM + Math.max(lengthM, MIN_RANGE_LENGTH_M);
+    const endIndex = Math.min(findFirstIndex(samples, 'pathM', endPathM), lastIndex);
     ranges.push({ startIndex, endIndex });
     startIndex = endIndex;
   }

@@ -3,7 +3,7 @@ import { max } from 'd3-array';
 import { MS_PER_SECOND } from '@core/time/constants';
 
 import { TRUSTED_SAMPLE_COUNT } from '../passes/filter';
-import { findIndexAtTime, sliceByTime } from '../sampleRanges';
+import { findFirstIndex, sliceByTime } from '../sampleRanges';
 import { getLastSample, getSample, type Sample } from '../samples';
 import { isLongRest } from '../sections/leadIns';
 import { createSection, type Section } from '../sections/section';
@@ -41,7 +41,7 @@ export function findCheckpointT(
 
 /** Returns the time from which points are needed to classify what follows `checkpointT`. */
 export function getContextStartT(samples: readonly Sample[], checkpointT: number): number {
-  const trustedIndex = findIndexAtTime(samples, checkpointT) - TRUSTED_SAMPLE_COUNT;
-  const contextIndex = findIndexAtTime(samples, checkpointT - CONTEXT_MS);
+  const trustedIndex = findFirstIndex(samples, 't', checkpointT) - TRUSTED_SAMPLE_COUNT;
+  const contextIndex = findFirstIndex(samples, 't', checkpointT - CONTEXT_MS);
   return getSample(samples, Math.max(0, Math.min(trustedIndex, contextIndex))).t;
 }

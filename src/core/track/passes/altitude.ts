@@ -1,5 +1,4 @@
-import { bisector } from 'd3-array';
-
+import { findFirstIndex } from '../sampleRanges';
 import { getSample, type Sample } from '../samples';
 
 export const MIN_DROP_M = 2;
@@ -7,12 +6,8 @@ export const MIN_DROP_M = 2;
 const MAX_TERRAIN_GRADIENT = 1.5;
 const MAX_ALTITUDE_ERROR_M = 20;
 
-const longStepBisector = bisector((sample: Sample) => sample.longStepCount);
-
-function isPlausibleClimb(from: Sample, to: Sample): boolean {
-  const excessM = Math.abs(to.altM - from.altM) - MAX_ALTITUDE_ERROR_M;
-  return excessM <= 0 || excessM <= MAX_TERRAIN_GRADIENT * (to.pathM - from.pathM);
-}
+const MIN_SPARSE_STEP_SEC = 2;
+const MAX_CORNER_CUT_M = 5;
 
 /** Sets the altitudes strictly between two indexes. Either index may be one past the array. */
 function interpolateAltitudes(
@@ -34,15 +29,26 @@ function interpolateAltitudes(
  * slope could reach from the previous one.
  */
 function repairAltitudes(samples: readonly Sample[], fallbackAltM: number): void {
-  let valid: Sample | undefined;
   let validIndex = -1;
-  samples.forEach((sample, index) => {
-    if (sample.altM === 0 || (valid && !isPlausibleClimb(valid, sample))) return;
+  for (let index = 0; index < samples.length; index += 1) {
+    const sample = samples[index];
+    if (!sample?.altM) continue;
+    const valid = samples[validIndex] ?? sample;
+    const climbM = sample.altM - valid.altM;
+    const maxClimbM = MAX_ALTITUDE_ERROR_M + MAX_TERRAIN_GRADIENT * (sample.pathM - valid.pathM);
+    if (climbM > maxClimbM || climbM < -maxClimbM) continue;
     if (index > validIndex + 1) interpolateAltitudes(samples, validIndex, index, fallbackAltM);
-    valid = sample;
     validIndex = index;
-  });
+  }
   interpolateAltitudes(samples, validIndex, samples.length, fallbackAltM);
+}
+
+/**
+ * With few fixes, the average would cut up to 30 m off a summit or a valley. Such a corner differs
+ * from a spike in that the outer steps of the window continue its slopes.
+ */
+function isCorner(cutM: number, outerStepsM: number): boolean {
+  return Math.abs(cutM) > MAX_CORNER_CUT_M && outerStepsM / cutM >= 1;
 }
 
 /** The 5-point moving average. The two samples at each end keep their altitude. */
@@ -50,9 +56,14 @@ function applyMovingAverage(samples: readonly Sample[]): void {
   let [firstM = 0, secondM = 0, thirdM = 0, fourthM = 0] = samples
     .slice(0, 4)
     .map(({ altM }) => altM);
-  for (let index = 2; index < samples.length - 2; index += 1) {
-    const fifthM = getSample(samples, index + 2).altM;
-    getSample(samples, index).altM = (firstM + secondM + thirdM + fourthM + fifthM) / 5;
+  for (let index = 2; index < samples.length; index += 1) {
+    const sample = samples[index];
+    const fifthM = samples[index + 2]?.altM;
+    if (!sample || fifthM === undefined) return;
+    const averageM = (firstM + secondM + thirdM + fourthM + fifthM) / 5;
+    const isSparse = sample.stepSec >= MIN_SPARSE_STEP_SEC;
+    if (!isSparse || !isCorner(thirdM - averageM, secondM - firstM + fourthM - fifthM))
+      sample.altM = averageM;
     firstM = secondM;
     secondM = thirdM;
     thirdM = fourthM;
@@ -65,7 +76,8 @@ export function smoothAltitudes(samples: readonly Sample[]): void {
   const firstAltM = samples.find(({ altM }) => altM !== 0)?.altM ?? 0;
   let startIndex = 0;
   while (startIndex < samples.length) {
-    const endIndex = longStepBisector.right(samples, getSample(samples, startIndex).longStepCount);
+    const { longStepCount } = getSample(samples, startIndex);
+    const endIndex = findFirstIndex(samples, 'longStepCount', longStepCount + 1);
     const part = samples.slice(startIndex, endIndex);
     repairAltitudes(part, samples[startIndex - 1]?.altM ?? firstAltM);
     applyMovingAverage(part);

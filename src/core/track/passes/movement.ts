@@ -13,7 +13,7 @@ const MAX_STOP_SEC = 60;
 const MAX_JITTER_SPEED_MS = 1.5;
 
 const DWELL_SEC = 20;
-const DWELL_TESTS_PER_WINDOW = 2;
+const DWELL_STRIDE_MS = 10 * MS_PER_SECOND;
 const DWELL_RADIUS_M = DWELL_SEC * MIN_MOVING_SPEED_MS;
 
 const MIN_DRIFT_RADIUS_M = 30;
@@ -49,18 +49,24 @@ function isDwell(samples: readonly Sample[], { startIndex, endIndex }: IndexRang
   );
 }
 
+function advanceToTime(samples: readonly Sample[], startIndex: number, t: number): number {
+  let index = startIndex;
+  while ((samples[index]?.t ?? t) < t) index += 1;
+  return index;
+}
+
 /** Jitter makes single steps fast, so the 1 km/h limit also applies to the net move in `DWELL_SEC`. */
 function markDwells(samples: readonly Sample[]): void {
   let startIndex = 0;
-  let endT = getSample(samples, 0).t + DWELL_SEC * MS_PER_SECOND;
-  samples.forEach(({ t }, endIndex) => {
-    while (t >= endT) {
-      const range = { startIndex, endIndex };
-      if (isDwell(samples, range)) markStill(samples, range);
-      startIndex += Math.ceil((endIndex - startIndex) / DWELL_TESTS_PER_WINDOW);
-      endT = getSample(samples, startIndex).t + DWELL_SEC * MS_PER_SECOND;
-    }
-  });
+  let endIndex = 0;
+  while (startIndex < samples.length) {
+    const { t } = getSample(samples, startIndex);
+    endIndex = advanceToTime(samples, endIndex, t + DWELL_SEC * MS_PER_SECOND);
+    const range = { startIndex, endIndex };
+    if (endIndex < samples.length && isDwell(samples, range)) markStill(samples, range);
+    // Aligned to the clock, so that the result does not depend on where the samples start.
+    startIndex = advanceToTime(samples, startIndex, t - (t % DWELL_STRIDE_MS) + DWELL_STRIDE_MS);
+  }
 }
 
 /** Drift stays within the position error, and the receiver's speed does not confirm it. */

@@ -11,8 +11,9 @@ const MAX_COORDINATE_COUNT = 140;
 /** A simplified line keeps both ends, so the number of lines needs a limit too. */
 const MAX_LINE_COUNT = 30;
 /** Bounds the input of the simplification, which is quadratic on laps that repeat. */
-const MAX_POSITION_COUNT = 300;
-const INITIAL_TOLERANCE_M = 10;
+const MAX_POSITION_COUNT = 200;
+const MIN_TOLERANCE_M = 2;
+const INITIAL_TOLERANCE_PER_SPACING = 0.05;
 const TOLERANCE_GROWTH = 1.5;
 
 function joinAdjacentSections(sections: readonly Section[], spacingM: number): LatLon[][] {
@@ -28,7 +29,7 @@ function joinAdjacentSections(sections: readonly Section[], spacingM: number): L
 export function buildThumbnail(sections: readonly Section[]): Coordinate[][] {
   const countedSections = sections.filter(({ kind }) => !isExclusionReason(kind));
   const spacingM = sum(countedSections, ({ distanceM }) => distanceM) / MAX_POSITION_COUNT;
-  let toleranceM = INITIAL_TOLERANCE_M;
+  let toleranceM = Math.max(MIN_TOLERANCE_M, spacingM * INITIAL_TOLERANCE_PER_SPACING);
   let lines = joinAdjacentSections(countedSections, spacingM)
     .sort((first, second) => second.length - first.length)
     .slice(0, MAX_LINE_COUNT)

@@ -1,7 +1,7 @@
 import type { LatLon } from '@core/geo/types';
 
 import { getAverageSpeedsMs, toRoundedKmh } from '../passes/speed';
-import { findIndexAtTime } from '../sampleRanges';
+import { findFirstIndex } from '../sampleRanges';
 import { getSample, type Sample } from '../samples';
 import type { TrackView } from './trackView';
 
@@ -31,7 +31,7 @@ export function getPositionAtTime(
   t: number,
 ): TrackPosition | null {
   if (samples.length === 0) return null;
-  const index = Math.min(findIndexAtTime(samples, t), samples.length - 1);
+  const index = Math.min(findFirstIndex(samples, 't', t), samples.length - 1);
   const to = getSample(samples, index);
   const from = t < to.t ? (samples[index - 1] ?? to) : to;
   const fraction = from === to || to.stepSec === 0 ? 0 : (t - from.t) / (to.t - from.t);
