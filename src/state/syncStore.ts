@@ -27,9 +27,9 @@ export function createSyncStore(
   engine.statusStore.subscribe((status) => store.setState(status));
 
   for (const type of RECORD_TYPES) {
-    events.subscribeToTopic(type, () => void engine.syncRecords([type]));
+    events.subscribeToTopic(type, () => void engine.downloadChanges(type));
   }
-  subscribeToResume(context, () => void engine.syncRecords(RECORD_TYPES));
+  subscribeToResume(context, () => void engine.syncPendingRecords());
   void engine.syncAllRecords();
   return store;
 }

@@ -6,7 +6,7 @@ const MAX_DELAY_MS = 5 * MS_PER_MINUTE;
 const JITTER_RATIO = 0.25;
 
 export interface RetryTimer {
-  /** Each call doubles the delay. */
+  /** Keeps a retry that is already scheduled. Each retry doubles the delay. */
   scheduleRetry(): void;
   /** Cancels the scheduled retry and restores the initial delay. */
   resetBackoff(): void;
@@ -15,18 +15,28 @@ export interface RetryTimer {
 export function createRetryTimer(retry: () => void, signal: AbortSignal): RetryTimer {
   let delayMs = INITIAL_DELAY_MS;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
-  signal.addEventListener('abort', () => clearTimeout(timeoutId));
+
+  function clearRetry(): void {
+    clearTimeout(timeoutId);
+    timeoutId = undefined;
+  }
+
+  function runRetry(): void {
+    clearRetry();
+    retry();
+  }
+
+  signal.addEventListener('abort', clearRetry);
 
   return {
     scheduleRetry() {
-      clearTimeout(timeoutId);
-      if (!signal.aborted) {
-        timeoutId = setTimeout(retry, delayMs * (1 - JITTER_RATIO * Math.random()));
+      if (timeoutId === undefined && !signal.aborted) {
+        timeoutId = setTimeout(runRetry, delayMs * (1 - JITTER_RATIO * Math.random()));
         delayMs = Math.min(2 * delayMs, MAX_DELAY_MS);
       }
     },
     resetBackoff() {
-      clearTimeout(timeoutId);
+      clearRetry();
       delayMs = INITIAL_DELAY_MS;
     },
   };

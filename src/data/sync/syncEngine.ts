@@ -10,7 +10,7 @@ import { createProfileSync } from '@data/profile/profileSync';
 
 import { createRetryTimer } from './retryTimer';
 import { runSyncPass, type SyncPassContext } from './syncPass';
-import { loadSyncQueue } from './syncQueue';
+import { loadSyncQueue, type SyncTask } from './syncQueue';
 import { RECORD_TYPES, type RecordType } from './types';
 
 export interface SyncStatus {
@@ -31,10 +31,18 @@ export interface SyncEngine {
   enqueueUpload(type: RecordType, id: string): Promise<void>;
   /** Like `enqueueUpload`, and also checks the day's area with the server. */
   enqueueAnalyzedDay(dayId: string): Promise<void>;
-  /** Runs the queue and downloads changes of `types`. Never rejects. */
-  syncRecords(types: readonly RecordType[]): Promise<void>;
-  /** Like `syncRecords` for every type, and retries refused records. */
+  /** Uploads nothing: a half-finished upload causes an event, which must not skip its backoff. */
+  downloadChanges(type: RecordType): Promise<void>;
+  /** Runs the queue and downloads all changes. Never rejects. */
+  syncPendingRecords(): Promise<void>;
+  /** Like `syncPendingRecords`, and retries refused records. */
   syncAllRecords(): Promise<void>;
+}
+
+type TaskFilter = (task: SyncTask) => boolean;
+
+function isPending(task: SyncTask): boolean {
+  return task.refusalCode === undefined;
 }
 
 export async function loadSyncEngine(
@@ -52,7 +60,7 @@ export async function loadSyncEngine(
     phase: 'idle',
     unsyncedCount: countUploads(),
   }));
-  const retryTimer = createRetryTimer(() => void syncRecords([]), signal);
+  const retryTimer = createRetryTimer(() => void requestPass(isPending), signal);
   const passContext: SyncPassContext = {
     signal,
     queue,
@@ -65,7 +73,7 @@ export async function loadSyncEngine(
     runMapAnalysis,
     notifySubscribers,
   };
-  let nextPass: { shouldRetryRefused: boolean } | null = null;
+  const passRequests: TaskFilter[] = [];
   let runningPasses: Promise<void> | null = null;
 
   function countUploads(): number {
@@ -89,7 +97,7 @@ export async function loadSyncEngine(
 
   async function enqueueUpload(type: RecordType, id: string): Promise<void> {
     queue.addTask({ type, id });
-    void syncRecords([]);
+    void requestPass(isPending);
     await notifySubscribers(type, [id]);
   }
 
@@ -102,25 +110,31 @@ export async function loadSyncEngine(
   /** Requests that arrive during a pass coalesce into one further pass. */
   async function runPasses(): Promise<void> {
     statusStore.setState({ phase: 'syncing' });
-    let isComplete = true;
-    while (nextPass !== null) {
-      const { shouldRetryRefused } = nextPass;
-      nextPass = null;
-      isComplete = await runSyncPass(passContext, shouldRetryRefused);
+    while (passRequests.length > 0) {
+      const filters = passRequests.splice(0);
+      const tasks = queue
+        .listTasks()
+        .filter((task) => filters.some((includesTask) => includesTask(task)));
+      await runSyncPass(passContext, tasks);
     }
     runningPasses = null;
-    if (isComplete) {
-      retryTimer.resetBackoff();
-    } else {
+
+    const needsRetry = passContext.staleTypes.size > 0 || queue.listTasks().some(isPending);
+    if (needsRetry) {
       retryTimer.scheduleRetry();
+    } else {
+      retryTimer.resetBackoff();
     }
-    statusStore.setState({ phase: isComplete ? 'idle' : 'failed' });
+    statusStore.setState({ phase: needsRetry ? 'failed' : 'idle' });
   }
 
-  async function syncRecords(types: readonly RecordType[]): Promise<void> {
+  async function requestPass(
+    includesTask: TaskFilter,
+    staleTypes: readonly RecordType[] = [],
+  ): Promise<void> {
     if (!signal.aborted) {
-      types.forEach((type) => passContext.staleTypes.add(type));
-      nextPass ??= { shouldRetryRefused: false };
+      staleTypes.forEach((type) => passContext.staleTypes.add(type));
+      passRequests.push(includesTask);
       runningPasses ??= runPasses();
       await runningPasses;
     }
@@ -130,7 +144,6 @@ export async function loadSyncEngine(
     statusStore,
     getBackupStatus,
     enqueueUpload,
-    syncRecords,
     enqueueAnalyzedDay(dayId) {
       queue.addTask({ type: 'mapAnalysis', id: dayId });
       return enqueueUpload('days', dayId);
@@ -138,9 +151,8 @@ export async function loadSyncEngine(
     subscribeToRecords(type, listener) {
       listeners[type].push(listener);
     },
-    syncAllRecords() {
-      nextPass = { shouldRetryRefused: true };
-      return syncRecords(RECORD_TYPES);
-    },
+    downloadChanges: (type) => requestPass(() => false, [type]),
+    syncPendingRecords: () => requestPass(isPending, RECORD_TYPES),
+    syncAllRecords: () => requestPass(() => true, RECORD_TYPES),
   };
 }

@@ -60,14 +60,8 @@ async function pullChanges(context: SyncPassContext, type: RecordType): Promise<
   }
 }
 
-/** Uploads, downloads, then looks up areas. Resolves with false if something needs a retry. */
-export async function runSyncPass(
-  context: SyncPassContext,
-  shouldRetryRefused: boolean,
-): Promise<boolean> {
-  const tasks = context.queue
-    .listTasks()
-    .filter((task) => shouldRetryRefused || task.refusalCode === undefined);
+/** Uploads, downloads, then looks up areas. What fails stays in the queue or in `staleTypes`. */
+export async function runSyncPass(context: SyncPassContext, tasks: SyncTask[]): Promise<void> {
   const uploads = tasks.filter((task) => task.type !== 'mapAnalysis');
   const mapAnalyses = tasks.filter((task) => task.type === 'mapAnalysis');
   const steps = [
@@ -76,13 +70,11 @@ export async function runSyncPass(
     ...mapAnalyses.map((task) => () => runTask(context, task)),
   ];
 
-  let isComplete = true;
   let outageCount = 0;
   for (const runStep of steps) {
     try {
       await runStep();
     } catch (error) {
-      isComplete = false;
       if (isOutage(error)) {
         outageCount += 1;
       } else if (!context.signal.aborted) {
@@ -90,8 +82,7 @@ export async function runSyncPass(
       }
     }
     if (outageCount === MAX_OUTAGE_COUNT || context.signal.aborted) {
-      return false;
+      return;
     }
   }
-  return isComplete;
 }
