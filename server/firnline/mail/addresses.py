@@ -1,7 +1,9 @@
 from typing import Annotated
 
-from email_validator import validate_email
+from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator
+
+MAX_EMAIL_LENGTH = 254
 
 
 def normalize_email(email: str) -> str:
@@ -17,6 +19,9 @@ def encode_email(email: str) -> str:
 def parse_email(text: str) -> str:
     """Returns the stored form. Raises `EmailNotValidError` unless SMTP can carry the address."""
     email = normalize_email(text)
+    # email-validator checks the length last, after a parse that is slow on long input.
+    if len(email) > MAX_EMAIL_LENGTH:
+        raise EmailNotValidError(f"length={len(email)} exceeds MAX_EMAIL_LENGTH={MAX_EMAIL_LENGTH}")
     encode_email(email)
     return email
 

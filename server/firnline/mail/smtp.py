@@ -1,6 +1,6 @@
 import asyncio
 
-from aiosmtplib import SMTPRecipientsRefused
+from aiosmtplib import SMTPRecipientRefused, SMTPRecipientsRefused
 from fastapi_mail import (
     ConnectionConfig,
     FastMail,
@@ -15,7 +15,14 @@ from firnline.mail.sender import MailMessage, MailSender, RecipientRejectedError
 from firnline.mail.settings import MailSettings
 
 SMTP_TIMEOUT_SEC = 20
-MIN_PERMANENT_FAILURE_CODE = 500
+ADDRESS_FAILURE_CODES = (501, 550, 551, 553, 556)
+POLICY_STATUS_PREFIX = "5.7."
+
+
+def is_address_failure(refusal: SMTPRecipientRefused) -> bool:
+    """Excludes policy refusals such as "relaying denied", which the operator can correct."""
+    is_policy_refusal = refusal.message.startswith(POLICY_STATUS_PREFIX)
+    return refusal.code in ADDRESS_FAILURE_CODES and not is_policy_refusal
 
 
 class SmtpMailSender:
@@ -35,9 +42,9 @@ class SmtpMailSender:
         try:
             asyncio.run(self.client.send_message(schema))
         except SMTPRecipientsRefused as error:
-            reply_code = error.recipients[0].code
-            if reply_code >= MIN_PERMANENT_FAILURE_CODE:
-                raise RecipientRejectedError(f"RCPT failed with reply_code={reply_code}") from error
+            [refusal] = error.recipients
+            if is_address_failure(refusal):
+                raise RecipientRejectedError(f"RCPT failed with code={refusal.code}") from error
             raise
 
 

@@ -1,13 +1,17 @@
+import logging
 from collections.abc import Callable, Coroutine
 from pathlib import Path
 
 from fastapi import APIRouter, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.routing import APIRoute
+from sqlalchemy.exc import OperationalError
 
 from firnline.dependencies import get_app_context
 from firnline.errors import ApiError
 from firnline.pages.renderer import PageRenderer
+
+logger = logging.getLogger(__name__)
 
 static_router = APIRouter()
 static_router.frontend("/static", directory=Path(__file__).parent / "static")
@@ -26,6 +30,9 @@ class PageRoute(APIRoute):
                 return await handle_request(request)
             except RequestValidationError:
                 return renderer.render_page("errors/invalid_request.html", 422)
+            except OperationalError:
+                logger.exception("Database operation failed")
+                return renderer.render_page("errors/service_unavailable.html", 503)
             except ApiError as error:
                 template_name = f"errors/{error.code}.html"
                 response = renderer.render_page(template_name, error.status_code, error=error)

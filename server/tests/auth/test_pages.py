@@ -1,7 +1,10 @@
 import re
 
 import pytest
+from fastapi.testclient import TestClient
 
+from dev.server.database import derive_database_url
+from firnline.main import create_app
 from tests.auth.browser import (
     build_authorize_url,
     get_csrf_token,
@@ -80,3 +83,12 @@ def test_static_files_of_a_page_are_served(client):
     paths = re.findall(r'"(/static/[^"#]+)', client.get(build_authorize_url()).text)
 
     assert {client.get(path).status_code for path in paths} == {200}
+
+
+def test_database_outage_gives_an_error_page(settings, services):
+    database_url = derive_database_url("missing")
+    app = create_app(settings.model_copy(update={"database_url": database_url}), services)
+
+    page = TestClient(app).get("/auth/verify")
+
+    assert (page.status_code, get_heading(page)) == (503, "Something went wrong")

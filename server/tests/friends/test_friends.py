@@ -2,7 +2,7 @@ from unittest.mock import ANY
 
 from sqlalchemy import Engine, event
 
-from tests.days.factories import save_day
+from tests.days.factories import build_track, save_day, upload_track
 from tests.friends.actions import add_friend, list_friend_names
 
 DAY_TOTALS = {"distanceM": 8000, "verticalM": 600, "movingSec": 1200, "maxSpeedKmh": 48.5}
@@ -45,6 +45,14 @@ def test_friend_receives_only_the_name_totals_and_dates(client, user, friend):
             }
         ],
     }
+
+
+def test_friend_cannot_read_days_or_tracks(client, user, friend):
+    day_id = save_day(client, user)
+    upload_track(client, user, day_id, build_track()).raise_for_status()
+
+    assert client.get("/days", headers=friend.headers).json()["records"] == []
+    assert client.get(f"/days/{day_id}/track", headers=friend.headers).status_code == 404
 
 
 def test_list_entry_equals_the_stats_without_the_latest_day(client, user, friend):

@@ -22,6 +22,14 @@ def test_invalid_email_creates_no_invitation(client, user):
     assert list_pending_codes(client, user) == []
 
 
+def test_overlong_email_is_refused_with_the_limit(client, user):
+    body = {"email": f"{'a' * 100_000}@example.com"}
+
+    response = client.post("/invitations", headers=user.headers, json=body)
+
+    assert "MAX_EMAIL_LENGTH=254" in response.json()["message"]
+
+
 def test_display_name_stays_text_in_the_mail(client, create_user, deliver_mails):
     create_code(client, create_user(display_name=MARKUP_NAME), email="friend@example.com")
 

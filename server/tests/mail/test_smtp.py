@@ -111,8 +111,16 @@ def test_starttls_does_not_fall_back_to_plain_text(create_sender):
         create_sender(security="starttls").send_mail(MESSAGE)
 
 
-@pytest.mark.parametrize(("reply", "expected_count"), [("451 Try later", 1), ("550 Unknown", 0)])
-def test_only_a_temporary_refusal_is_retried(
+@pytest.mark.parametrize(
+    ("reply", "expected_count"),
+    [
+        ("451 Try later", 1),
+        ("530 Authentication required", 1),
+        ("550 5.7.1 Relaying denied", 1),
+        ("550 5.1.1 Unknown user", 0),
+    ],
+)
+def test_refused_mail_is_retried_unless_the_address_is_undeliverable(
     session_factory, run_jobs, handler, reply, expected_count
 ):
     handler.recipient_replies = [reply]
