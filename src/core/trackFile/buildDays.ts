@@ -1,3 +1,4 @@
+import { MAX_TITLE_LENGTH, normalizeTitle } from '@core/day/title';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@core/time/constants';
 import { getLocalDate } from '@core/time/localDate';
 
@@ -6,7 +7,6 @@ import { checkPointCount } from './limits';
 import { normalizePoints, selectValidPoints } from './normalizePoints';
 import type { ParsedPoint, ParsedTrack, TrackFileDay } from './types';
 
-const MAX_TITLE_LENGTH = 100;
 const MIN_UTC_OFFSET_MIN = -12 * 60;
 const MAX_UTC_OFFSET_MIN = 14 * 60;
 
@@ -57,8 +57,7 @@ function splitIntoDays({ points, exportedDay }: ParsedTrack): DayPoints[] {
 function normalizeName(name: string | null | undefined): string | null {
   // A code point is at most two UTF-16 units. The first cut bounds the array; the second is exact.
   const prefix = (name ?? '').trim().slice(0, 2 * MAX_TITLE_LENGTH);
-  const title = Array.from(prefix).slice(0, MAX_TITLE_LENGTH).join('');
-  return title.replace(/[\p{Control}\p{Surrogate}]+/gu, ' ').trim() || null;
+  return normalizeTitle(Array.from(prefix).slice(0, MAX_TITLE_LENGTH).join('')) || null;
 }
 
 /** A day of differently named tracks, such as "Lift 1" and "Run 1", takes the file's name. */

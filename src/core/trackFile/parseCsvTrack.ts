@@ -7,7 +7,7 @@ import { checkPointCount } from './limits';
 import { parseDecimal, parseUtcOffsetMin } from './parseValues';
 import { TrackFileError } from './trackFileError';
 import type { ParsedPoint, ParsedTrack } from './types';
-import { walkXml, type XmlAttributes } from './walkXml';
+import { decodeXmlText, walkXml, type XmlAttributes } from './walkXml';
 
 /** Unix seconds, latitude, longitude, altitude, course, speed and two accuracies. */
 const COLUMN_COUNT = 8;
@@ -79,5 +79,6 @@ export function parseCsvTrack(
     });
     checkPointCount(points.length);
   }
-  return { points, name: format.getName(metadata) ?? null, segmentNames: [], exportedDay: null };
+  const name = decodeXmlText(format.getName(metadata) ?? '');
+  return { points, name, segmentNames: [], exportedDay: null };
 }

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { gzipSync, strToU8 } from 'fflate';
 
 import {
@@ -10,6 +11,7 @@ import {
 } from '@test/factories/trackFiles';
 import { buildDescent, buildTrack } from '@test/factories/tracks';
 
+import { MAX_GPX_POINT_COUNT } from './limits';
 import { readTrackFile } from './readTrackFile';
 import { roundTrackPoint } from './trackCodec';
 
@@ -152,10 +154,21 @@ describe('name', () => {
   test.each([
     ['Sun &amp; snow &#x10D;&#127935;', 'Sun & snow č🎿'],
     ['<![CDATA[<b>Sun</b> &amp;]]>', '<b>Sun</b> &amp;'],
+    ['Sun & snow', 'Sun & snow'],
+    ['Sun\r\n&#0;snow', 'Sun snow'],
     ['  ', null],
     ['🎿'.repeat(101), '🎿'.repeat(100)],
   ])('reads %s', (xml, expected) => {
     expect(readBody(buildGpxTrack(POINTS, xml))?.name).toBe(expected);
+  });
+
+  test('does not expand an entity that the file defines', () => {
+    const text = GPX.replace('<gpx', '<!DOCTYPE gpx [<!ENTITY a "expanded">]>$&').replace(
+      'Powder day',
+      '&a;',
+    );
+
+    expect(readTrackFile(strToU8(text))).toMatchObject([{ name: '&a;' }]);
   });
 
   test("prefers the track's name to the file's", () => {
@@ -178,9 +191,24 @@ test.each([
   ['a file cut inside a tag', 'damaged', GPX.slice(0, GPX.lastIndexOf('lon='))],
   ['a file cut between points', 'damaged', GPX.slice(0, GPX.lastIndexOf('<trkpt'))],
   ['very deep nesting', 'damaged', buildGpxDocument('<a>'.repeat(100) + '</a>'.repeat(100))],
+  [
+    'a file above MAX_GPX_POINT_COUNT',
+    'too_many_points',
+    buildGpxDocument('<trkpt/>'.repeat(MAX_GPX_POINT_COUNT + 1)),
+  ],
   ['KML', 'unsupported_format', '<?xml version="1.0"?><kml><Document/></kml>'],
   ['a web page that quotes GPX', 'unsupported_format', '<html><gpx/></html>'],
   ['an empty file', 'unsupported_format', ''],
 ])('refuses %s as %s', (_form, expected, text) => {
   expect(getRefusalCode(() => readTrackFile(strToU8(text)))).toBe(expected);
+});
+
+test('refuses a file that is cut at any byte after the root tag starts', () => {
+  const byteCounts = range(GPX.indexOf(' version="1.1"'), GPX.trimEnd().length);
+
+  const codes = byteCounts.map((byteCount) =>
+    getRefusalCode(() => readTrackFile(strToU8(GPX.slice(0, byteCount)))),
+  );
+
+  expect(new Set(codes)).toEqual(new Set(['damaged']));
 });

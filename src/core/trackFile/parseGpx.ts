@@ -2,7 +2,7 @@ import { strFromU8 } from 'fflate';
 
 import type { DayEdits, TimeRange } from '@core/track/types';
 
-import { checkByteCount } from './limits';
+import { checkByteCount, checkPointCount, MAX_GPX_POINT_COUNT } from './limits';
 import { parseDateTime, parseDecimal } from './parseValues';
 import { TrackFileError } from './trackFileError';
 import type { ParsedPoint, ParsedTrack } from './types';
@@ -91,13 +91,15 @@ class GpxVisitor implements XmlVisitor {
     } else if (name === 'time' && isStandardField) {
       const { t, utcOffsetMin } = parseDateTime(text);
       point.t = t;
-      point.utcOffsetMin = utcOffsetMin;
+      // A UTC time says nothing about the local time.
+      point.utcOffsetMin = utcOffsetMin === 0 ? NaN : utcOffsetMin;
     } else if (name === 'speed' && (isStandardField || parentName === 'TrackPointExtension')) {
       // GPX 1.0 and Garmin's extension define m/s. The unit of other extensions is unknown.
       point.speedMs = parseDecimal(text);
     } else if (name === 'trkpt' || name === 'rtept') {
       const points = name === 'trkpt' ? this.track.points : this.routePoints;
       points.push(point);
+      checkPointCount(points.length, MAX_GPX_POINT_COUNT);
       this.point = null;
     }
   }

@@ -58,6 +58,14 @@ describe('Slopes and Ski Tracks', () => {
     expect(readTrackFile(content)).toMatchObject([{ utcOffsetMin: -210 }]);
   });
 
+  test('decodes entities in the name', () => {
+    const metadata = strToU8('<Activity locationName="Anz&#232;re &amp; Crans"/>');
+
+    expect(readTrackFile(zipSync({ ...SLOPES_ENTRIES, 'Metadata.xml': metadata }))).toMatchObject([
+      { name: 'Anzère & Crans' },
+    ]);
+  });
+
   test('reads a file without metadata', () => {
     const content = zipSync({ 'RawGPS.csv': SLOPES_ENTRIES['RawGPS.csv'] });
 
@@ -180,6 +188,12 @@ describe('size limit', () => {
     expect(() => readTrackFile(setDirectoryField(zipBomb, 'size', 1000))).toThrow(
       'output exceeds declaredByteCount=1000',
     );
+  });
+
+  test('stops reading compressed data that yields no output', () => {
+    const content = gzipSync(GPX, { filename: 'a'.repeat(200_000) });
+
+    expect(() => readTrackFile(content)).toThrow('yields no output');
   });
 
   test('refuses a gzip bomb that understates its size', () => {
