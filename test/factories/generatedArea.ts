@@ -1,14 +1,10 @@
 import { range } from 'd3-array';
 
-import type {
-  Difficulty,
-  LiftType,
-  LineFeature,
-  MapFeature,
-  MapFeatureProperties,
-} from '@core/area/types';
+import type { Difficulty, LiftType, MapFeature } from '@core/area/types';
 import { METERS_PER_DEGREE_LAT, RADIANS_PER_DEGREE } from '@core/geo/distance';
 import type { Coordinate3d } from '@core/geo/types';
+
+import { buildLift, buildPiste, buildPointOfInterest } from './mapFeatures';
 
 /** Gives 1,020 lines and about 21,000 vertices, the size of the world's largest ski areas. */
 export const LARGE_AREA_LIFT_COUNT = 170;
@@ -41,38 +37,17 @@ function getCoordinate(eastM: number, rowIndex: number, heightRatio: number): Co
   ];
 }
 
-function buildProperties(
-  overrides: Pick<MapFeatureProperties, 'id' | 'kind' | 'name'> & Partial<MapFeatureProperties>,
-): MapFeatureProperties {
-  return {
-    ref: null,
-    difficulty: null,
-    isUngroomed: false,
-    liftType: null,
-    oneway: null,
-    durationSec: null,
-    ...overrides,
-  };
-}
-
-function buildLine(coordinates: Coordinate3d[], properties: MapFeatureProperties): LineFeature {
-  return { type: 'Feature', geometry: { type: 'LineString', coordinates }, properties };
-}
-
 function generateSector(liftIndex: number, liftCount: number): MapFeature[] {
   const columnCount = Math.ceil(Math.sqrt(liftCount));
   const rowIndex = Math.floor(liftIndex / columnCount);
   const eastM = (liftIndex % columnCount) * LIFT_SPACING_M;
 
-  const lift = buildLine(
-    [getCoordinate(eastM, rowIndex, 0), getCoordinate(eastM, rowIndex, 1)],
-    buildProperties({
-      id: `lift-${liftIndex + 1}`,
-      kind: 'lift',
-      name: `Lift ${liftIndex + 1}`,
-      liftType: LIFT_TYPES[liftIndex % LIFT_TYPES.length],
-    }),
-  );
+  const lift = buildLift({
+    id: `lift-${liftIndex + 1}`,
+    name: `Lift ${liftIndex + 1}`,
+    liftType: LIFT_TYPES[liftIndex % LIFT_TYPES.length],
+    coordinates: [getCoordinate(eastM, rowIndex, 0), getCoordinate(eastM, rowIndex, 1)],
+  });
   const pistes = PISTE_LAYOUTS.map(({ difficulty, columnOffset, curveM }, layoutIndex) => {
     const neighborIndex = liftIndex + columnOffset;
     const hasNeighbor =
@@ -84,27 +59,13 @@ function generateSector(liftIndex: number, liftCount: number): MapFeature[] {
       return getCoordinate(eastM + offsetM, rowIndex, 1 - ratio);
     });
     const ref = String(liftIndex * PISTE_LAYOUTS.length + layoutIndex + 1);
-    return buildLine(
-      coordinates,
-      buildProperties({
-        id: `piste-${ref}`,
-        kind: 'piste',
-        name: `Piste ${ref}`,
-        ref,
-        difficulty,
-        oneway: true,
-      }),
-    );
+    return buildPiste({ id: `piste-${ref}`, name: `Piste ${ref}`, ref, difficulty, coordinates });
   });
-  const hut: MapFeature = {
-    type: 'Feature',
-    geometry: { type: 'Point', coordinates: getCoordinate(eastM + 340, rowIndex, 0.5) },
-    properties: buildProperties({
-      id: `hut-${liftIndex + 1}`,
-      kind: 'hut',
-      name: `Hut ${liftIndex + 1}`,
-    }),
-  };
+  const hut = buildPointOfInterest({
+    id: `hut-${liftIndex + 1}`,
+    name: `Hut ${liftIndex + 1}`,
+    coordinates: getCoordinate(eastM + 340, rowIndex, 0.5),
+  });
   return [lift, ...pistes, hut];
 }
 
