@@ -44,9 +44,9 @@ function findNearbyEndpoints(
   const positions = index
     .findPositions(anchor, STATION_GAP_LIMITS.distanceM + extraDistanceM)
     .filter((position) => {
-      const maxDistanceM = getGapLimits(anchor.line, position.line).distanceM + extraDistanceM;
+      const limits = getGapLimits(anchor.line.feature.kind, position.line.feature.kind);
       return (
-        getPlanarDistanceM(anchor, position) <= maxDistanceM &&
+        getPlanarDistanceM(anchor, position) <= limits.distanceM + extraDistanceM &&
         isPassableElevationChange(...orderPositions(position))
       );
     });
@@ -88,7 +88,7 @@ export function findLineEndpoints(
 ): LineEndpoint[] {
   const [terminal, opposite] = role === 'start' ? [line.end, line.start] : [line.start, line.end];
   const findTerminalTransfers = role === 'start' ? findExitTransfers : findEntryTransfers;
-  const transfers = findTerminalTransfers(line, network.index, STATION_GAP_LIMITS.distanceM);
+  const transfers = findTerminalTransfers(line, network.index, ['piste', 'lift']);
   const terminalEndpoints = transfers.map((transfer) => ({
     position: role === 'start' ? transfer.to : transfer.from,
     cost: getTransferCost(transfer),

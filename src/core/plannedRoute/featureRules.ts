@@ -5,6 +5,8 @@ import { getLineLengthM } from '@core/geo/distance';
 import { getDropM } from './stepGeometry';
 import type { RouteStep } from './types';
 
+export type FeatureKind = MapFeatureProperties['kind'];
+
 /** Elevations come from a terrain model, so a smaller difference does not show a direction. */
 const LEVEL_TOLERANCE_M = 6;
 const MAX_INTERMEDIATE_AVERAGE_GRADIENT = 0.3;

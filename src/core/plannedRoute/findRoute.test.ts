@@ -138,6 +138,14 @@ describe('lifts', () => {
     expect(searchFeatures([CHAIR, piste], BASE, buildSlopeHut(300, 500)).status).toBe('noRoute');
   });
 
+  test('bridges a level 220 m gap between two stations', () => {
+    const upper = buildSlopeLift('upper', '220,1000 220,2000');
+
+    const result = searchFeatures([CHAIR, upper], BASE, buildSlopeHut(220, 2000));
+
+    expect(formatResult(result)).toEqual(['chair 1000', 'upper 1000']);
+  });
+
   test('does not board a lift from a piste below its cable', () => {
     const diagonal = buildSlopePiste('diagonal', '-400,800 400,200');
 

@@ -3,6 +3,7 @@ import Flatbush from 'flatbush';
 
 import { interpolateValue } from './directedLine';
 import type { DirectedLine, LinePosition, Vertex } from './directedLine';
+import type { FeatureKind } from './featureRules';
 import { getPlanarDistanceM } from './projection';
 import type { PlanarPoint } from './projection';
 
@@ -18,7 +19,7 @@ interface Segment {
 /** A spatial index of everywhere that a skier can stand: pistes and lift stations. */
 export interface SegmentIndex {
   /** Returns the position nearest to `point` on each segment within `radiusM`. */
-  findPositions(point: PlanarPoint, radiusM: number): LinePosition[];
+  findPositions(point: PlanarPoint, radiusM: number, kind?: FeatureKind): LinePosition[];
   /** Returns each crossing once, as its position on both lines. */
   findCrossings(): [LinePosition, LinePosition][];
 }
@@ -103,11 +104,12 @@ export function buildSegmentIndex(lines: readonly DirectedLine[]): SegmentIndex 
   tree.finish();
 
   return {
-    findPositions(point, radiusM) {
+    findPositions(point, radiusM, kind) {
       return tree
         .search(point.x - radiusM, point.y - radiusM, point.x + radiusM, point.y + radiusM)
         .map((index) => segments[index])
         .filter((segment) => segment !== undefined)
+        .filter(({ line }) => kind === undefined || line.feature.kind === kind)
         .map((segment) => getNearestPosition(segment, point))
         .filter((position) => getPlanarDistanceM(point, position) <= radiusM);
     },

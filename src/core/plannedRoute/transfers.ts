@@ -1,5 +1,6 @@
 import { OFFSET_TOLERANCE_M, toLinePosition } from './directedLine';
 import type { DirectedLine, LinePosition } from './directedLine';
+import type { FeatureKind } from './featureRules';
 import { getGapLimits, isPassableGap, selectNearestPerLine } from './gaps';
 import type { SegmentIndex } from './segmentIndex';
 
@@ -19,33 +20,44 @@ function isValidTransfer(from: LinePosition, to: LinePosition): boolean {
   );
 }
 
-/** A gap between a piste and a lift is found from the lift, which has the larger radius. */
-function getSearchRadiusM(line: DirectedLine): number {
-  return getGapLimits(line, line).distanceM;
+function findCandidates(
+  position: LinePosition,
+  index: SegmentIndex,
+  kinds: readonly FeatureKind[],
+): LinePosition[] {
+  const { kind } = position.line.feature;
+  return kinds.flatMap((otherKind) =>
+    index.findPositions(position, getGapLimits(kind, otherKind).distanceM, otherKind),
+  );
 }
 
 export function findEntryTransfers(
   line: DirectedLine,
   index: SegmentIndex,
-  radiusM: number = getSearchRadiusM(line),
+  kinds: readonly FeatureKind[],
 ): Transfer[] {
   const to = toLinePosition(line, line.start);
-  const sources = index.findPositions(to, radiusM).filter((from) => isValidTransfer(from, to));
+  const sources = findCandidates(to, index, kinds).filter((from) => isValidTransfer(from, to));
   return selectNearestPerLine(sources, to).map((from) => ({ from, to }));
 }
 
 export function findExitTransfers(
   line: DirectedLine,
   index: SegmentIndex,
-  radiusM: number = getSearchRadiusM(line),
+  kinds: readonly FeatureKind[],
 ): Transfer[] {
   const from = toLinePosition(line, line.end);
-  const targets = index.findPositions(from, radiusM).filter((to) => isValidTransfer(from, to));
+  const targets = findCandidates(from, index, kinds).filter((to) => isValidTransfer(from, to));
   return selectNearestPerLine(targets, from).map((to) => ({ from, to }));
 }
 
 /** Returns the transfers at crossings and at the ends of `lines`, which `index` must contain. */
 export function findTransfers(lines: readonly DirectedLine[], index: SegmentIndex): Transfer[] {
+  const endTransfers = lines.flatMap((line) => {
+    // A gap between a piste and a lift is found once, from the lift.
+    const kinds: FeatureKind[] = line.feature.kind === 'lift' ? ['piste', 'lift'] : ['piste'];
+    return [...findEntryTransfers(line, index, kinds), ...findExitTransfers(line, index, kinds)];
+  });
   return index
     .findCrossings()
     .flatMap(([first, second]) => [
@@ -53,8 +65,5 @@ export function findTransfers(lines: readonly DirectedLine[], index: SegmentInde
       { from: second, to: first },
     ])
     .filter(({ from, to }) => isValidTransfer(from, to))
-    .concat(
-      lines.flatMap((line) => findEntryTransfers(line, index)),
-      lines.flatMap((line) => findExitTransfers(line, index)),
-    );
+    .concat(endTransfers);
 }
