@@ -14,7 +14,9 @@ import type { RouteStep } from '@core/plannedRoute/types';
 
 import type { RandomGenerator } from './random';
 
-const REPEAT_PENALTY_M = 1000;
+/** Per meter that a piste ends below the summit. */
+const VALLEY_PENALTY_FACTOR = 2;
+const REPEAT_PENALTY_M = 2500;
 const MAX_RANDOM_PENALTY_M = 6000;
 
 export interface Itinerary {
@@ -112,8 +114,12 @@ export function createItinerary(
       // Favoring new pistes that end nearby keeps the skier in one sector for a few laps.
       const candidates = sort(pistes, (candidate) => {
         const distanceM = getLineLengthM([position, getEnd(candidate)]);
-        const penaltyM = skiedPistes.has(candidate) ? REPEAT_PENALTY_M : 0;
-        return distanceM + penaltyM + random.getNumber(0, MAX_RANDOM_PENALTY_M);
+        const valleyPenaltyM =
+          (getStart(summitPiste)[2] - getEnd(candidate)[2]) * VALLEY_PENALTY_FACTOR;
+        const repeatPenaltyM = skiedPistes.has(candidate) ? REPEAT_PENALTY_M : 0;
+        return (
+          distanceM + valleyPenaltyM + repeatPenaltyM + random.getNumber(0, MAX_RANDOM_PENALTY_M)
+        );
       });
       const { piste, steps } = findSkiablePiste(candidates, position);
       skiedPistes.add(piste);

@@ -18,7 +18,7 @@ export interface SkiDayOptions {
   startTime: number;
   /** The skier heads for the base after the piste on which this time elapses. */
   durationSec?: number;
-  /** 1 gives a max speed of about 65 km/h. */
+  /** 1 gives a max speed of about 60 km/h. */
   speedFactor?: number;
   /** Limits the pistes that the skier chooses, not those that lead to them. */
   maxDifficulty?: Difficulty;
