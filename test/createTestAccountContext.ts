@@ -21,7 +21,7 @@ export async function createTestAccountContext(
   const context: AccountContext = {
     services,
     userId,
-    api: createApiClient(services, serverClock, { getToken, onUnauthorized() {} }),
+    api: createApiClient(services, serverClock, { getToken }),
     getToken,
     serverClock,
     signal: controller.signal,

@@ -1,25 +1,42 @@
 import type { Services } from '@services/services';
 
 import { FakeAuthBrowser } from './fakes/fakeAuthBrowser';
+import { createFakeBilling } from './fakes/fakeBilling';
 import { FakeClock } from './fakes/fakeClock';
 import { FakeDevice } from './fakes/fakeDevice';
+import { FakeFilePicker } from './fakes/fakeFilePicker';
+import { FakeHealth } from './fakes/fakeHealth';
+import { FakeLocation } from './fakes/fakeLocation';
 import { FakeNetwork, type FakeServer } from './fakes/fakeNetwork';
 import { FakeShare } from './fakes/fakeShare';
 import { createMemoryDatabase } from './fakes/memoryDatabase';
+import { MemoryFileStore } from './fakes/memoryFileStore';
 import { MemoryKeyValueStore, MemoryTokenStore } from './fakes/memoryStorage';
 import { nodeCrypto } from './fakes/nodeCrypto';
 
 /** One simulated phone. Its storage outlives the app instances created from it. */
 export function createTestServices(server: FakeServer) {
+  const device = new FakeDevice();
+  const keyValueStore = new MemoryKeyValueStore();
+  const network = new FakeNetwork(server);
+  const database = createMemoryDatabase();
   return {
     apiUrl: 'https://api.firnline.test',
     authBrowser: new FakeAuthBrowser(),
+    billing: createFakeBilling({ device, keyValueStore, network }),
+    clearTileCache: async () => {},
     clock: new FakeClock(),
     crypto: nodeCrypto,
-    database: createMemoryDatabase(),
-    device: new FakeDevice(),
-    keyValueStore: new MemoryKeyValueStore(),
-    network: new FakeNetwork(server),
+    database,
+    device,
+    filePicker: new FakeFilePicker(),
+    fileStore: new MemoryFileStore(),
+    health: new FakeHealth(),
+    keyValueStore,
+    location: new FakeLocation(database),
+    // `renderApp` substitutes the fake map view, which needs React Native.
+    MapView: () => null,
+    network,
     share: new FakeShare(),
     tokenStore: new MemoryTokenStore(),
   } satisfies Services;

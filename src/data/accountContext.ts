@@ -1,6 +1,6 @@
 import type { Services } from '@services/services';
 
-import type { ApiClient } from './api/client';
+import { createApiClient, type ApiClient } from './api/client';
 import type { ServerClock } from './api/serverClock';
 
 /** What the repositories and stores of one signed-in user are created from. */
@@ -14,4 +14,30 @@ export interface AccountContext {
   serverClock: ServerClock;
   /** Aborted at sign-out. Timers, sockets and subscriptions stop on it. */
   signal: AbortSignal;
+}
+
+export function createAccountContext(
+  { services, userId, serverClock, signal }: Omit<AccountContext, 'api' | 'getToken'>,
+  onUnauthorized: () => void,
+): AccountContext {
+  let token: string | null = null;
+
+  async function getToken(): Promise<string | null> {
+    token ??= await services.tokenStore.readToken();
+    // Checked after the read: by now the store can hold the token of the next user.
+    if (signal.aborted) {
+      throw new Error(`userId=${userId} is signed out`);
+    }
+    return token;
+  }
+
+  const api = createApiClient(services, serverClock, {
+    getToken,
+    onUnauthorized() {
+      if (!signal.aborted) {
+        onUnauthorized();
+      }
+    },
+  });
+  return { services, userId, api, getToken, serverClock, signal };
 }

@@ -67,7 +67,7 @@ export interface MapPressEvent {
 /** A map renderer. It knows nothing of skiing: the overlays carry all data and styling. */
 export interface MapViewProps {
   backgroundColor: string;
-  glyphsUrl: string;
+  glyphsUrl?: string;
   /** Bundled PNG assets with a pixel ratio of 1, by `icon-image` name. */
   images: Record<string, number>;
   offlineTiles: RasterTiles | null;

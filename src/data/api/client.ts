@@ -17,7 +17,7 @@ const TRANSFER_URL_PATTERN = /\/(track|features)(\?|$)/;
 export interface ApiCredentials {
   getToken(): Promise<string | null>;
   /** Called for a 401 from our server, never for one from a proxy. */
-  onUnauthorized(): void;
+  onUnauthorized?(): void;
 }
 
 export function createApiClient(
@@ -41,7 +41,7 @@ export function createApiClient(
     }
     serverClock.synchronize(Number(serverTime));
     if (response.status === 401) {
-      credentials?.onUnauthorized();
+      credentials?.onUnauthorized?.();
     }
     return response;
   }
@@ -49,12 +49,16 @@ export function createApiClient(
   return createClient<paths>({ baseUrl: apiUrl, fetch: sendRequest });
 }
 
-type ApiResult<Data> = { response: Response } & (
-  { data: Data; error?: never } | { error: ApiSchemas['ErrorResponse'] }
-);
+interface ApiResult {
+  response: Response;
+  data?: unknown;
+  error?: ApiSchemas['ErrorResponse'];
+}
 
 /** Returns the response body, or throws `ApiError` or `ServerUnreachableError`. */
-export async function unwrapResponse<Data>(pendingResult: Promise<ApiResult<Data>>): Promise<Data> {
+export async function unwrapResponse<Result extends ApiResult>(
+  pendingResult: Promise<Result>,
+): Promise<Extract<Result, { error?: never }>['data']> {
   const result = await pendingResult.catch((cause: unknown) => {
     throw new ServerUnreachableError(cause);
   });

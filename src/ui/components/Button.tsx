@@ -7,7 +7,8 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'accent' | 'outlined' | 'destructive' | 'text';
+export type ButtonVariant =
+  'primary' | 'accent' | 'outlined' | 'destructive' | 'text' | 'inverse' | 'inverseText';
 
 const VARIANT_COLORS: Record<
   ButtonVariant,
@@ -18,6 +19,8 @@ const VARIANT_COLORS: Record<
   outlined: { text: 'textPrimary', background: 'surface', border: 'outline' },
   destructive: { text: 'error', background: 'surface', border: 'outline' },
   text: { text: 'secondary' },
+  inverse: { text: 'inverseSurface', background: 'onInverse' },
+  inverseText: { text: 'onInverse' },
 };
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {

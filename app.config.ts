@@ -1,0 +1,104 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+import de from './src/i18n/locales/de.json';
+import en from './src/i18n/locales/en.json';
+import fr from './src/i18n/locales/fr.json';
+import hr from './src/i18n/locales/hr.json';
+import it from './src/i18n/locales/it.json';
+import sl from './src/i18n/locales/sl.json';
+
+const APPLICATION_ID = process.env.APPLICATION_ID || 'app.firnline';
+const BRAND_COLOR = '#16283A';
+// Expo evaluates this file alone, so it can import JSON but no other TypeScript module.
+const CATALOGS = { en, sl, hr, de, it, fr };
+
+function getUsageDescriptions({ permissions }: typeof en): Record<string, string> {
+  return {
+    NSLocationWhenInUseUsageDescription: permissions.locationWhenInUse,
+    NSLocationAlwaysUsageDescription: permissions.locationAlways,
+    NSLocationAlwaysAndWhenInUseUsageDescription: permissions.locationAlways,
+    NSHealthUpdateUsageDescription: permissions.healthWrite,
+    // App review requires this text although the app requests no read access.
+    NSHealthShareUsageDescription: permissions.healthRead,
+  };
+}
+
+const config: ExpoConfig = {
+  name: 'Firnline',
+  slug: 'firnline',
+  scheme: 'firnline',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    Object.entries(CATALOGS).map(([language, catalog]) => [
+      language,
+      { ios: getUsageDescriptions(catalog) },
+    ]),
+  ),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: { ...getUsageDescriptions(en), CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    permissions: [
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.health.WRITE_EXERCISE',
+      'android.permission.health.WRITE_DISTANCE',
+      'android.permission.health.WRITE_ACTIVE_CALORIES_BURNED',
+    ],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-sqlite',
+    'expo-web-browser',
+    'expo-iap',
+    'react-native-health-connect',
+    '@maplibre/maplibre-react-native',
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: Object.keys(CATALOGS) }],
+    [
+      'expo-location',
+      {
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthUpdateUsageDescription: en.permissions.healthWrite,
+        NSHealthShareUsageDescription: en.permissions.healthRead,
+      },
+    ],
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,1 @@
+export { InvitationLinkScreen as default } from '@features/friends/InvitationLinkScreen';

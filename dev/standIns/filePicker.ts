@@ -1,0 +1,3 @@
+import type { FilePicker } from '@services/filePicker';
+
+export const browserFilePicker: FilePicker = {};

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function LogbookScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { MapLine } from '@features/skiMap/overlayData';
+
+export function useFollowedRouteBands(): readonly MapLine[] | undefined {
+  return undefined;
+}

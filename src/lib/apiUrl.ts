@@ -1,0 +1,9 @@
+export function getApiUrl(): string {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) {
+    throw new Error(
+      'EXPO_PUBLIC_API_URL must be set to the origin of the server when the app is bundled',
+    );
+  }
+  return new URL(apiUrl).origin;
+}

@@ -1,0 +1,5 @@
+import type { HealthService } from '@services/health';
+
+export function createHealthService(): HealthService {
+  return {};
+}

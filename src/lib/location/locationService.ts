@@ -1,0 +1,5 @@
+import type { FixSink, LocationService } from '@services/location';
+
+export function createLocationService(_storeFixes: FixSink): LocationService {
+  return {};
+}

@@ -1,0 +1,47 @@
+import type { i18n as I18n } from 'i18next';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { detectLanguage } from '@core/profile/language';
+import type { Language } from '@core/profile/types';
+import { createI18n } from '@i18n/createI18n';
+import type { Services } from '@services/services';
+
+const LANGUAGE_KEY = 'language';
+
+/** Settings of the device, which apply before sign-in too. */
+interface SettingsState {
+  i18n: I18n;
+  language: Language;
+  /** Picked on the sign-in screen. It replaces the profile's language at the next sign-in. */
+  selectedLanguage: Language | null;
+  setLanguage(language: Language): Promise<void>;
+  selectLanguage(language: Language): Promise<void>;
+}
+
+export type SettingsStore = StoreApi<SettingsState>;
+
+export async function loadSettingsStore({
+  device,
+  keyValueStore,
+}: Services): Promise<SettingsStore> {
+  const storedLanguage = await keyValueStore.getItem(LANGUAGE_KEY);
+  const initialLanguage = detectLanguage(
+    storedLanguage ? [storedLanguage] : device.getLanguageTags(),
+  );
+  const i18n = createI18n(initialLanguage);
+
+  return createStore<SettingsState>((set, get) => ({
+    i18n,
+    language: initialLanguage,
+    selectedLanguage: null,
+    selectLanguage(language) {
+      set({ selectedLanguage: language });
+      return get().setLanguage(language);
+    },
+    async setLanguage(language) {
+      set({ language });
+      await i18n.changeLanguage(language);
+      await keyValueStore.setItem(LANGUAGE_KEY, language);
+    },
+  }));
+}

@@ -1,0 +1,5 @@
+import type { SqlDatabase } from '@services/sqlDatabase';
+
+export class FakeLocation {
+  constructor(readonly database: SqlDatabase) {}
+}

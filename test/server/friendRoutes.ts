@@ -1,0 +1,5 @@
+import type { InMemoryServer } from './inMemoryServer';
+
+export function addFriendRoutes(_server: InMemoryServer) {
+  return {};
+}
