@@ -63,6 +63,13 @@ def test_control_character_gives_an_error_page(client, url):
     assert get_heading(submit_form(client, url, email="a\x00b")) == "Something went wrong"
 
 
+@pytest.mark.parametrize("url", LINK_REQUEST_URLS)
+def test_confirmation_shows_the_address(client, url):
+    page = submit_form(client, url, email="Ski&Co@example.com")
+
+    assert "<strong>ski&amp;co@example.com</strong>" in page.text
+
+
 def test_page_cannot_be_framed(client):
     assert (
         "frame-ancestors 'none'" in client.get("/auth/register").headers["Content-Security-Policy"]

@@ -6,8 +6,6 @@ from fastapi.responses import HTMLResponse
 from firnline.auth.passwords import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from firnline.errors import ApiError
 from firnline.pages.renderer import PageRenderer
-from firnline.rate_limits.limiter import RateLimiter
-from firnline.rate_limits.limits import ACCOUNT_MAIL_PER_EMAIL, ACCOUNT_MAIL_PER_IP
 from firnline.schemas import SingleLineText
 
 EmailField = Annotated[SingleLineText, Form()]
@@ -22,11 +20,6 @@ class InvalidLinkError(ApiError):
         """`renewal_path` is the page that sends a new link."""
         super().__init__("The token is unknown, expired or consumed")
         self.renewal_path = renewal_path
-
-
-def count_account_mail(limiter: RateLimiter, client_ip: str, email: str) -> None:
-    limiter.count_attempt(ACCOUNT_MAIL_PER_IP, client_ip)
-    limiter.count_attempt(ACCOUNT_MAIL_PER_EMAIL, email)
 
 
 def render_password_form(

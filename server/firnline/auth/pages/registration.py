@@ -1,27 +1,18 @@
 from typing import Annotated
 
-from email_validator import EmailNotValidError
 from fastapi import Depends, Response
 
 from firnline.auth.jobs import SendRegistrationLinkJob
 from firnline.auth.models import RegistrationToken
-from firnline.auth.pages.forms import (
-    EmailField,
-    InvalidLinkError,
-    PasswordField,
-    count_account_mail,
-    render_password_form,
-)
+from firnline.auth.pages.forms import InvalidLinkError, PasswordField, render_password_form
+from firnline.auth.pages.link_request import SubmittedLinkRequest
 from firnline.auth.passwords import has_valid_length
 from firnline.auth.registration import create_account
 from firnline.auth.tokens import lock_token
 from firnline.dependencies import DatabaseSession
-from firnline.jobs.outbox import enqueue_job
-from firnline.mail.addresses import parse_email
 from firnline.pages.csrf import verify_csrf_token
 from firnline.pages.renderer import Renderer
 from firnline.pages.routing import create_page_router
-from firnline.rate_limits.dependencies import ClientIp, RequestRateLimiter
 
 router = create_page_router("/auth")
 
@@ -42,20 +33,12 @@ def show_registration_form(renderer: Renderer, login_hint: str = "") -> Response
 
 
 @router.post("/register", dependencies=[Depends(verify_csrf_token)])
-def submit_registration_form(
-    renderer: Renderer,
-    db_session: DatabaseSession,
-    limiter: RequestRateLimiter,
-    client_ip: ClientIp,
-    email: EmailField = "",
-) -> Response:
-    try:
-        email = parse_email(email)
-    except EmailNotValidError:
-        return renderer.render_page("register.html", 400, email=email, has_error=True)
-    count_account_mail(limiter, client_ip, email)
-    enqueue_job(db_session, SendRegistrationLinkJob(email=email, language=renderer.language))
-    return renderer.render_page("link_sent.html", email=email, is_registration=True)
+def submit_registration_form(form: SubmittedLinkRequest) -> Response:
+    return form.handle_submission(
+        lambda email: SendRegistrationLinkJob(email=email, language=form.renderer.language),
+        form_template="register.html",
+        success_template="link_sent.html",
+    )
 
 
 @router.get("/verify")

@@ -6,11 +6,9 @@
 
 {% block description %}
   {% set address %}<strong>{{ email }}</strong>{% endset %}
-  {% if is_registration %}
+  {% block confirmation scoped %}
     {{ _("We sent a link to %(email)s.", email=address) }}
-  {% else %}
-    {{ _("If there is an account for %(email)s, a link is on its way.", email=address) }}
-  {% endif %}
+  {% endblock %}
   {{ _("Open it and choose a password, then come back here to sign in.") }}
 {% endblock %}
 
