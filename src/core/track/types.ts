@@ -42,6 +42,7 @@ export interface Run extends TimeRange {
   lapIndex: number;
   distanceM: number;
   verticalM: number;
+  /** Over the moving time. */
   avgSpeedKmh: number;
   maxSpeedKmh: number;
   /** The pistes followed, in order. Empty when the match is uncertain. */
@@ -55,6 +56,7 @@ export interface Lap {
   lift: LiftLabel | null;
 }
 
+/** `stationary` is all time off runs, lifts and roads, including short traverses and excluded runs. */
 export type IntervalKind = 'run' | 'lift' | 'stationary' | 'vehicle' | 'signalGap';
 
 export interface TrackInterval extends TimeRange {

@@ -24,6 +24,7 @@ export function clipSections(sections: readonly Section[], range: TimeRange): Se
 
 /** No later point can make such a section part of a run. */
 function isFinal(section: Section, index: number): boolean {
+  // A rest that starts the open points follows no glide, or was long before a checkpoint cut it.
   const isLeadingRest = section.kind === 'rest' && index === 0;
   return section.kind === 'lift' || isLeadingRest || isLongRest(section);
 }

@@ -1,54 +1,21 @@
+import { sum } from 'd3-array';
+
 import { findFirstIndex } from '../sampleRanges';
 import { getSample, type Sample } from '../samples';
+import { repairAltitudes } from './altitudeRepair';
 
 export const MIN_DROP_M = 2;
-
-const MAX_TERRAIN_GRADIENT = 1.5;
-const MAX_ALTITUDE_ERROR_M = 20;
 
 const MIN_SPARSE_STEP_SEC = 2;
 const MAX_CORNER_CUT_M = 5;
 
-/** Sets the altitudes strictly between two indexes. Either index may be one past the array. */
-function interpolateAltitudes(
-  samples: readonly Sample[],
-  fromIndex: number,
-  toIndex: number,
-  fallbackAltM: number,
-): void {
-  const fromAltM = samples[fromIndex]?.altM ?? samples[toIndex]?.altM ?? fallbackAltM;
-  const toAltM = samples[toIndex]?.altM ?? fromAltM;
-  for (let index = fromIndex + 1; index < toIndex; index += 1) {
-    const fraction = (index - fromIndex) / (toIndex - fromIndex);
-    getSample(samples, index).altM = fromAltM + fraction * (toAltM - fromAltM);
-  }
-}
-
 /**
- * Replaces the altitudes that are missing, which receivers report as null or 0.0, and those that no
- * slope could reach from the previous one.
+ * With few fixes, the average would cut up to 30 m off a summit or a valley. Unlike a spike or a
+ * shift, such a corner has two steps toward it on each side, the outer ones as large as the cut.
  */
-function repairAltitudes(samples: readonly Sample[], fallbackAltM: number): void {
-  let validIndex = -1;
-  for (let index = 0; index < samples.length; index += 1) {
-    const sample = samples[index];
-    if (!sample?.altM) continue;
-    const valid = samples[validIndex] ?? sample;
-    const climbM = sample.altM - valid.altM;
-    const maxClimbM = MAX_ALTITUDE_ERROR_M + MAX_TERRAIN_GRADIENT * (sample.pathM - valid.pathM);
-    if (climbM > maxClimbM || climbM < -maxClimbM) continue;
-    if (index > validIndex + 1) interpolateAltitudes(samples, validIndex, index, fallbackAltM);
-    validIndex = index;
-  }
-  interpolateAltitudes(samples, validIndex, samples.length, fallbackAltM);
-}
-
-/**
- * With few fixes, the average would cut up to 30 m off a summit or a valley. Such a corner differs
- * from a spike in that the outer steps of the window continue its slopes.
- */
-function isCorner(cutM: number, outerStepsM: number): boolean {
-  return Math.abs(cutM) > MAX_CORNER_CUT_M && outerStepsM / cutM >= 1;
+function isCorner(cutM: number, innerStepsM: number[], outerStepsM: number[]): boolean {
+  const isMonotonic = [...innerStepsM, ...outerStepsM].every((stepM) => stepM / cutM > 0);
+  return isMonotonic && sum(outerStepsM) / cutM >= 1;
 }
 
 /** The 5-point moving average. The two samples at each end keep their altitude. */
@@ -61,9 +28,15 @@ function applyMovingAverage(samples: readonly Sample[]): void {
     const fifthM = samples[index + 2]?.altM;
     if (!sample || fifthM === undefined) return;
     const averageM = (firstM + secondM + thirdM + fourthM + fifthM) / 5;
-    const isSparse = sample.stepSec >= MIN_SPARSE_STEP_SEC;
-    if (!isSparse || !isCorner(thirdM - averageM, secondM - firstM + fourthM - fifthM))
-      sample.altM = averageM;
+    const keepsAltitude =
+      sample.stepSec >= MIN_SPARSE_STEP_SEC &&
+      Math.abs(thirdM - averageM) > MAX_CORNER_CUT_M &&
+      isCorner(
+        thirdM - averageM,
+        [thirdM - secondM, thirdM - fourthM],
+        [secondM - firstM, fourthM - fifthM],
+      );
+    if (!keepsAltitude) sample.altM = averageM;
     firstM = secondM;
     secondM = thirdM;
     thirdM = fourthM;

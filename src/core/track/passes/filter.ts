@@ -22,34 +22,45 @@ export function getStepDistanceM(from: LatLon, to: LatLon): number {
   return distanceM <= MAX_SMALL_ANGLE_M ? distanceM : getDistanceM(from, to);
 }
 
+/**
+ * After a stop without fixes, a wrong position looks reachable and the return from it is the jump.
+ * True if `point` returns to the position before the last sample.
+ */
+function isReturnFromOutlier(samples: readonly Sample[], point: TrackPoint): boolean {
+  const [beforeLast, last] = samples.slice(-2);
+  if (!beforeLast || !last || last.stepM <= MAX_ACCURACY_M) return false;
+  return getStepDistanceM(beforeLast.point, point) < last.stepM / 2;
+}
+
 /** Keeps the first point, and each one that is reachable from the last kept. A jump can be vertical. */
 function keepReachablePoints(points: readonly TrackPoint[]): Sample[] {
   const samples: Sample[] = [];
-  let previous: TrackPoint | undefined;
-  let pathM = 0;
-  let longStepCount = 0;
-  for (const point of points) {
-    previous ??= point;
+  const appendIfReachable = (point: TrackPoint): void => {
     const { t, altM } = point;
-    const stepM = getStepDistanceM(previous, point);
-    const stepSec = (t - previous.t) / MS_PER_SECOND;
-    const climbM = altM && previous.altM ? altM - previous.altM : 0;
+    const last = samples[samples.length - 1] ?? { t, point, pathM: 0, longStepCount: 0, altM };
+    const stepM = getStepDistanceM(last.point, point);
+    const stepSec = (t - last.t) / MS_PER_SECOND;
+    const climbM = altM && last.altM ? altM - last.altM : 0;
     const reachM = MAX_SPEED_MS * stepSec;
-    if (stepM * stepM + climbM * climbM > reachM * reachM) continue;
-    pathM += stepM;
-    if (stepSec > LONG_STEP_SEC) longStepCount += 1;
-    samples.push({
-      t,
-      point,
-      stepM,
-      stepSec,
-      pathM,
-      longStepCount,
-      isMoving: false,
-      altM: altM || 0,
-    });
-    previous = point;
-  }
+    if (stepM * stepM + climbM * climbM <= reachM * reachM) {
+      const pathM = last.pathM + stepM;
+      const longStepCount = last.longStepCount + (stepSec > LONG_STEP_SEC ? 1 : 0);
+      samples.push({
+        t,
+        point,
+        stepM,
+        stepSec,
+        pathM,
+        longStepCount,
+        isMoving: false,
+        altM: altM || 0,
+      });
+    } else if (isReturnFromOutlier(samples, point)) {
+      samples.pop();
+      appendIfReachable(point);
+    }
+  };
+  points.forEach(appendIfReachable);
   return samples;
 }
 

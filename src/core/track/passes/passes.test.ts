@@ -50,6 +50,16 @@ describe('filter', () => {
     expect(analyzeTrack(points).distanceM).toBe(1200 - 8 * staleCount);
   });
 
+  test('drops a distant fix after a stop, not the return from it', () => {
+    const points = buildTrack([
+      buildDescent(),
+      buildSignalGap(buildStop({ durationSec: 30 })),
+      buildDescent(),
+    ]).map((point, index) => (index === 151 ? moveNorth(point, 250) : point));
+
+    expect(analyzeTrack(points).distanceM).toBe(2400);
+  });
+
   test('ignores repeated timestamps', () => {
     expect(analyzeTrack(DESCENT.flatMap((point) => [point, point]))).toMatchObject(DESCENT_TOTALS);
   });
@@ -70,6 +80,14 @@ describe('altitude', () => {
 
   test('ignores a spike that no slope could reach', () => {
     const points = DESCENT.map((point, index) => (index === 50 ? { ...point, altM: 1940 } : point));
+
+    expect(analyzeTrack(points)).toMatchObject(DESCENT_TOTALS);
+  });
+
+  test('ignores a few altitudes that are offset by 20 m', () => {
+    const points = DESCENT.map((point, index) =>
+      index >= 50 && index < 54 ? { ...point, altM: 1980 - 2 * index } : point,
+    );
 
     expect(analyzeTrack(points)).toMatchObject(DESCENT_TOTALS);
   });

@@ -120,6 +120,12 @@ describe('signal gaps', () => {
     ]);
   });
 
+  test('a run keeps the distance of a step that spans a short stop', () => {
+    const stopAndGo = buildSignalGap(buildDescent({ verticalM: 0, distanceM: 4, durationSec: 50 }));
+
+    expect(analyzeLegs(DESCENT, stopAndGo, DESCENT).runDistanceM).toBe(804);
+  });
+
   test('a long gap adds no moving time', () => {
     const gap = buildSignalGap(buildDescent({ durationSec: 2400 }));
 

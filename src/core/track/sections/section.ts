@@ -6,6 +6,9 @@ import { getAverageSpeedsMs } from '../passes/speed';
 import { getTimeRange, type Sample } from '../samples';
 import type { Exclusion, TimeRange } from '../types';
 
+/** In a track without points at rest, a slow step this long is a stop plus real movement. */
+const MIN_STOP_AND_GO_SEC = 20;
+
 /** A traverse is any movement that counts and is neither a run nor a lift ride. */
 export type SectionKind = 'run' | 'lift' | 'traverse' | 'rest' | Exclusion['reason'];
 
@@ -27,10 +30,14 @@ export function isExclusionReason(kind: SectionKind): kind is Exclusion['reason'
 export function createSection(kind: SectionKind, samples: Sample[]): Section {
   let distanceM = 0;
   let movingSec = 0;
-  for (const sample of samples.slice(1)) {
-    if (!sample.isMoving) continue;
-    distanceM += sample.stepM;
-    if (sample.stepSec <= LONG_GAP_SEC) movingSec += sample.stepSec;
+  for (let index = 1; index < samples.length; index += 1) {
+    const sample = samples[index];
+    if (sample?.isMoving) {
+      distanceM += sample.stepM;
+      if (sample.stepSec <= LONG_GAP_SEC) movingSec += sample.stepSec;
+    } else if (sample && kind === 'run' && sample.stepSec >= MIN_STOP_AND_GO_SEC) {
+      distanceM += sample.stepM;
+    }
   }
   const isSkiing = kind === 'run' || kind === 'traverse';
   return {
