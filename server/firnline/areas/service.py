@@ -1,17 +1,15 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, func, null, or_, select
+from sqlalchemy import ColumnElement, Integer, func, null, select
 from sqlalchemy.orm import Session
 
 from firnline.areas.geometry import EARTH_RADIUS_M
 from firnline.areas.models import SkiArea
-from firnline.areas.names import normalize_search_text
+from firnline.areas.name_search import prepare_name_search
 from firnline.areas.schemas import AreaFilter, AreaMatchResponse, AreaResponse
 from firnline.errors import NotFoundError
 
 MAX_RESULT_COUNT = 20
-# "kranska" has a word similarity of 0.5 to "kranjska gora".
-MIN_WORD_SIMILARITY = 0.35
 
 
 def get_area(db_session: Session, area_id: UUID) -> SkiArea:
@@ -31,14 +29,6 @@ def build_distance_expression(lat: float, lon: float) -> ColumnElement[int]:
     return (2 * EARTH_RADIUS_M * func.asin(func.sqrt(haversine))).cast(Integer)
 
 
-def prepare_name_search(db_session: Session, query: str) -> str:
-    """Returns the normalized `query` and sets the threshold of `%>` for this transaction."""
-    set_threshold = func.set_config(
-        "pg_trgm.word_similarity_threshold", str(MIN_WORD_SIMILARITY), True
-    )
-    return db_session.execute(select(normalize_search_text(query), set_threshold)).one()[0]
-
-
 def find_areas(db_session: Session, area_filter: AreaFilter) -> list[AreaMatchResponse]:
     """Orders by name relevance, then distance, then size. Only a `bbox` result is unlimited."""
     distance_m: ColumnElement[int] = null().cast(Integer)
@@ -51,17 +41,9 @@ def find_areas(db_session: Session, area_filter: AreaFilter) -> list[AreaMatchRe
         bbox_size = (SkiArea.east - SkiArea.west) * (SkiArea.north - SkiArea.south)
         statement = statement.order_by(distance_column, bbox_size)
     else:
-        search_text = prepare_name_search(db_session, area_filter.query)
-        if not search_text:
-            return []
-        is_similar = SkiArea.search_text.bool_op("%>")(search_text)
-        starts_word = (" " + SkiArea.search_text).contains(f" {search_text}")
-        statement = statement.where(or_(is_similar, SkiArea.search_text.contains(search_text)))
-        statement = statement.order_by(
-            starts_word.desc(),
-            func.word_similarity(search_text, SkiArea.search_text).desc(),
-            distance_column,
-            SkiArea.lift_count.desc(),
+        condition, relevance_order = prepare_name_search(db_session, area_filter.query)
+        statement = statement.where(condition).order_by(
+            *relevance_order, distance_column, SkiArea.lift_count.desc()
         )
 
     if area_filter.bbox is None:

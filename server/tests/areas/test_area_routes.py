@@ -36,6 +36,7 @@ def find_names(client, user):
         (" SÖLDEN ", "Sölden"),
         ("so\u0308lden", "Sölden"),
         ("soelden", "Sölden"),
+        ("solden ski resort", "Sölden"),
         ("pohorje", "Smučišča Mariborsko Pohorje"),
         ("pohorje maribor", "Smučišča Mariborsko Pohorje"),
         ("kranska", "Kranjska Gora"),
