@@ -35,6 +35,11 @@ export interface SeasonOptions extends Pick<SkiDayOptions, 'speedFactor' | 'maxD
   now?: number;
 }
 
+interface DayPage {
+  records: Pick<ApiSchemas['DayResponse'], 'id' | 'hasTrack' | 'startedAt'>[];
+  deletedIds: string[];
+}
+
 /** Equal for each run of the seed, so that no day is uploaded twice. */
 function deriveDayId(userId: string, date: LocalDate, indexInSeason: number): string {
   const digest = createHash('md5').update(`${userId} ${getSeason(date)} ${indexInSeason}`);
@@ -70,7 +75,7 @@ function planDays(userId: string, options: SeasonOptions): DayPlan[] {
   });
 }
 
-async function fetchDayPages(api: ApiClient, since?: string): Promise<ApiSchemas['DayPage'][]> {
+async function fetchDayPages(api: ApiClient, since?: string): Promise<DayPage[]> {
   const page = await unwrapResponse(api.GET('/days', { params: { query: { since } } }));
   return page.hasMore ? [page, ...(await fetchDayPages(api, page.cursor))] : [page];
 }
