@@ -13,6 +13,7 @@ import { createSyncStore } from '@state/syncStore';
 
 import { createTestAccountContext } from './createTestAccountContext';
 import { createTestServices } from './createTestServices';
+import { buildArea } from './factories/areas';
 import { buildDescent, buildLiftRide, buildTrack } from './factories/tracks';
 import { INITIAL_TIME } from './fakes/fakeClock';
 import { addAreaRoutes } from './server/areaRoutes';
@@ -29,6 +30,9 @@ export function buildDayPoints(dayOffset = 0) {
   const startT = INITIAL_TIME + dayOffset * MS_PER_DAY;
   return buildTrack(legs, { startT, intervalSec: 5 }).map(roundTrackPoint);
 }
+
+/** Contains `buildDayPoints()`. */
+export const DAY_AREA = buildArea({ bbox: [14.5, 46.25, 14.6, 46.35] });
 
 /** Trims `buildDayPoints()` to its first run. */
 export const FIRST_RUN_EDITS = {

@@ -1,15 +1,14 @@
 import { analyzeTrack } from '@core/track/analyzeTrack';
-import { buildArea } from '@test/factories/areas';
 import { buildLift } from '@test/factories/mapFeatures';
 import {
   buildDayPoints,
   createSyncFixture,
+  DAY_AREA,
   FIRST_RUN_EDITS,
   flushPendingWork,
 } from '@test/syncFixture';
 
-const AREA = buildArea({ bbox: [14.5, 46.25, 14.6, 46.35] });
-const AREA_FIELDS = { areaId: AREA.id, areaName: AREA.name };
+const AREA_FIELDS = { areaId: DAY_AREA.id, areaName: DAY_AREA.name };
 const LIFT = buildLift({
   name: 'Summit Express',
   coordinates: buildDayPoints()
@@ -19,7 +18,7 @@ const LIFT = buildLift({
 
 async function recordOfflineDay() {
   const fixture = createSyncFixture();
-  fixture.areaData.addArea(AREA, [LIFT]);
+  fixture.areaData.addArea(DAY_AREA, [LIFT]);
   const device = await fixture.launchDevice({ isOnline: false });
   return { ...fixture, device, dayId: await device.recordDay() };
 }
