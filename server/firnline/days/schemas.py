@@ -5,9 +5,10 @@ from uuid import UUID
 
 from pydantic import Field
 
+from firnline.areas.schemas import Difficulty, LiftType
 from firnline.days.track_format import MAX_POINT_COUNT
 from firnline.schemas import ApiModel, Timestamp
-from firnline.sync.schemas import AreaId, ChangePage, Difficulty, LiftType, Measurement, Title
+from firnline.sync.schemas import AreaId, ChangePage, Measurement, Title
 
 MINUTES_PER_DAY = 24 * 60
 

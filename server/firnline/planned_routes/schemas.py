@@ -1,31 +1,19 @@
 """Mirrors src/core/plannedRoute/types.ts."""
 
-from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
 
+from firnline.areas.schemas import Coordinate3d, MapFeatureProperties
 from firnline.schemas import ApiModel, Timestamp
-from firnline.sync.schemas import AreaId, ChangePage, Difficulty, LiftType, Measurement, Title
+from firnline.sync.schemas import AreaId, ChangePage, Measurement, Title
 
 MAX_ROUTE_FEATURE_COUNT = 500
 
 
-class RouteFeature(ApiModel):
-    id: str
-    kind: Literal["piste", "lift", "hut", "restaurant"]
-    name: str | None
-    ref: str | None
-    difficulty: Difficulty | None
-    is_ungroomed: bool
-    lift_type: LiftType | None
-    oneway: bool | None
-    duration_sec: float | None
-
-
 class RouteStep(ApiModel):
-    feature: RouteFeature
-    coordinates: list[tuple[float, float, float]]
+    feature: MapFeatureProperties
+    coordinates: list[Coordinate3d]
 
 
 class PlannedRouteUpdate(ApiModel):

@@ -1,6 +1,6 @@
 """Field types that days and planned routes share."""
 
-from typing import Annotated, Generic, Literal, TypeVar
+from typing import Annotated, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Query
@@ -19,22 +19,6 @@ Title = Annotated[SingleLineText, Field(max_length=MAX_TITLE_LENGTH)]
 AreaId = Annotated[SingleLineText, Field(max_length=100)]
 # The upper bound only keeps sums within the range of their columns.
 Measurement = Annotated[float, Field(ge=0, le=1e13)]
-
-Difficulty = Literal["novice", "easy", "intermediate", "advanced", "expert"]
-LiftType = Literal[
-    "cable_car",
-    "gondola",
-    "chair_lift",
-    "mixed_lift",
-    "drag_lift",
-    "t-bar",
-    "j-bar",
-    "platter",
-    "rope_tow",
-    "magic_carpet",
-    "funicular",
-    "railway",
-]
 
 RecordSchema = TypeVar("RecordSchema", bound=ApiModel)
 

@@ -68,12 +68,18 @@ def list_changes(
     )
 
 
+def has_tombstone(
+    db_session: Session, model: type[SyncedRecord], user_id: UUID, record_id: UUID
+) -> bool:
+    return db_session.get(Tombstone, (user_id, record_id, model.record_type)) is not None
+
+
 def find_record(
     db_session: Session, model: type[Record], user_id: UUID, record_id: UUID
 ) -> Record | None:
     """Returns None for an unknown `record_id` and raises for a deleted one."""
     record = db_session.get(model, (user_id, record_id))
-    if record is None and db_session.get(Tombstone, (user_id, record_id, model.record_type)):
+    if record is None and has_tombstone(db_session, model, user_id, record_id):
         raise RecordDeletedError(f"The record with id={record_id} is deleted")
     return record
 
@@ -82,7 +88,7 @@ def delete_record(
     db_session: Session, model: type[Record], user_id: UUID, record_id: UUID
 ) -> Record | None:
     """Idempotent. An unknown `record_id` gets a tombstone too: its upload can be in flight."""
-    if db_session.get(Tombstone, (user_id, record_id, model.record_type)):
+    if has_tombstone(db_session, model, user_id, record_id):
         return None
     db_session.add(Tombstone(user_id=user_id, id=record_id, record_type=model.record_type))
     record = db_session.get(model, (user_id, record_id))
