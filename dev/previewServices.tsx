@@ -30,7 +30,8 @@ export function createPreviewServices(devSettings: DevSettingsStore): Services {
   const database = openSqliteDatabase();
   const network = createSimulatedNetwork(createNetworkService(), devSettings);
   const services: Omit<Services, 'billing' | 'location'> = {
-    apiUrl: getApiUrl(),
+    // End-to-end tests set their own server: Metro caches an inlined variable across exports.
+    apiUrl: localStorage.getItem('apiUrl') ?? getApiUrl(),
     authBrowser: createPopupAuthBrowser(),
     // maplibre-gl uses only the browser's HTTP cache.
     clearTileCache: async () => {},

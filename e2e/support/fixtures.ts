@@ -52,6 +52,7 @@ export const test = base.extend<PhoneOptions & Fixtures>({
 
     await provide(async ({ user, devSettings, path = '/' } = {}) => {
       const storageItems = {
+        apiUrl: API_URL,
         devSettings: JSON.stringify({
           state: { isPanelVisible: false, ...devSettings },
           version: 0,
