@@ -198,7 +198,7 @@ test.each([
   ],
   ['KML', 'unsupported_format', '<?xml version="1.0"?><kml><Document/></kml>'],
   ['a web page that quotes GPX', 'unsupported_format', '<html><gpx/></html>'],
-  ['an empty file', 'unsupported_format', ''],
+  ['an empty file', 'no_points', ''],
 ])('refuses %s as %s', (_form, expected, text) => {
   expect(getRefusalCode(() => readTrackFile(strToU8(text)))).toBe(expected);
 });

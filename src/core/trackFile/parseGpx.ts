@@ -107,6 +107,9 @@ class GpxVisitor implements XmlVisitor {
 
 /** Parses GPX 1.0 or 1.1. Route points count only in a file without track points. */
 export function parseGpx(content: Uint8Array): ParsedTrack {
+  if (content.length === 0) {
+    throw new TrackFileError('no_points', 'the file is empty');
+  }
   if (!ROOT_TAG_PATTERN.test(strFromU8(content.subarray(0, ROOT_TAG_SEARCH_BYTES), true))) {
     throw new TrackFileError(
       'unsupported_format',
