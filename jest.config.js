@@ -1,7 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-/** Packages published only as ES modules, which Jest must transform. */
-const ESM_PACKAGES = '@formatjs|@scure|d3-|internmap|flatbush|flatqueue|saxen';
+/** Packages published as ES modules or with worklets, which Jest must transform. */
+const TRANSFORMED_PACKAGES = '@formatjs|@gorhom|@scure|d3-|internmap|flatbush|flatqueue|saxen';
 
 const sharedOptions = {
   roots: ['<rootDir>/app', '<rootDir>/dev', '<rootDir>/scripts', '<rootDir>/src', '<rootDir>/test'],
@@ -20,9 +20,14 @@ module.exports = {
       displayName: 'screens',
       preset: 'jest-expo',
       testMatch: ['**/*.test.tsx'],
+      moduleNameMapper: {
+        ...sharedOptions.moduleNameMapper,
+        // The source, as Metro resolves it: worklets of the CommonJS build capture all of React Native.
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      },
       resolver: 'react-native-worklets/jest/resolver',
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+        pattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES}|`),
       ),
       transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
       setupFiles: ['<rootDir>/test/setupNode.ts', '<rootDir>/test/setupScreens.ts'],
@@ -34,7 +39,7 @@ module.exports = {
       setupFiles: ['<rootDir>/test/setupNode.ts'],
       testMatch: ['**/*.test.ts'],
       transform: { '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
-      transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES}))`],
+      transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES}))`],
     },
   ],
 };
