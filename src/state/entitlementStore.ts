@@ -22,6 +22,9 @@ export interface EntitlementState {
   plans: Plan[];
   plansStatus: 'loading' | 'ready' | 'empty' | 'failed';
   activeOperation: 'purchase' | 'restore' | null;
+  /** The action that opened the paywall. It runs when `isPro` becomes true there. */
+  deferredAction: (() => void) | null;
+  setDeferredAction(action: (() => void) | null): void;
   /** Keeps the last known value when the request fails. */
   refreshEntitlement(): Promise<void>;
   loadPlans(): Promise<void>;
@@ -106,6 +109,8 @@ export async function loadEntitlementStore(
     plans: [],
     plansStatus: 'loading',
     activeOperation: null,
+    deferredAction: null,
+    setDeferredAction: (deferredAction) => setState({ deferredAction }),
     refreshEntitlement,
 
     async loadPlans() {

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useAccount } from '@features/common/appContext';
+import { IconBadge } from '@ui/components/IconBadge';
+import { ListRow } from '@ui/components/ListRow';
+
+const BENEFITS = [
+  { name: 'offlineMaps', icon: 'tray-arrow-down' },
+  { name: 'planner', icon: 'sign-direction' },
+  { name: 'satellite', icon: 'satellite-variant' },
+] as const;
+
+export function BenefitList(): ReactNode {
+  const { t } = useTranslation();
+  const hasSatellite = useStore(useAccount().baseMapStore, ({ layers }) =>
+    Boolean(layers?.satellite),
+  );
+  return (
+    <View>
+      {BENEFITS.filter(({ name }) => name !== 'satellite' || hasSatellite).map(({ name, icon }) => (
+        <ListRow
+          key={name}
+          leading={<IconBadge icon={icon} size={44} />}
+          title={t(`paywall.benefits.${name}.title`)}
+          subtitle={t(`paywall.benefits.${name}.detail`)}
+        />
+      ))}
+    </View>
+  );
+}
