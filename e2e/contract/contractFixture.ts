@@ -5,6 +5,7 @@ import { test as base } from '@playwright/test';
 import type { AccountContext } from '@data/accountContext';
 import { createTestAccountContext } from '@test/createTestAccountContext';
 import { createTestServices } from '@test/createTestServices';
+import { addFriendRoutes } from '@test/server/friendRoutes';
 import { InMemoryServer } from '@test/server/inMemoryServer';
 
 import { createLogin } from '../../dev/seed/createLogin';
@@ -34,6 +35,7 @@ export const test = base.extend<ContractFixtures>({
   serverKind: ['real', { option: true }],
   createAccount({ serverKind }, provide) {
     const server = new InMemoryServer();
+    addFriendRoutes(server);
     return provide(serverKind === 'real' ? createRealAccount : () => createInMemoryAccount(server));
   },
   account: async ({ createAccount }, provide) => provide(await createAccount()),
