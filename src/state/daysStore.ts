@@ -4,12 +4,20 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { normalizeTitle } from '@core/day/title';
 import type { DayImportResult, DaySummary, SkiDay } from '@core/day/types';
-import type { DayEdits, TrackPoint } from '@core/track/types';
+import { findRunRecords, type RunRecord } from '@core/season/records';
+import type { DayEdits, PisteLabel, TrackPoint } from '@core/track/types';
 import type { TrackFileDay } from '@core/trackFile/types';
 import type { AccountContext } from '@data/accountContext';
 import type { AreaCatalog } from '@data/areas/areaCatalog';
 import { importDay } from '@data/days/dayCreation';
-import { listDaySummaries, readDay, updateDay } from '@data/days/dayRepository';
+import {
+  hasDownloadedAllDays,
+  listBestRuns,
+  listDaySummaries,
+  listPisteLabels,
+  readDay,
+  updateDay,
+} from '@data/days/dayRepository';
 import {
   listDayIdsAwaitingHealthExport,
   setAwaitsHealthExport,
@@ -24,6 +32,11 @@ import { getUserScope, runUserTransaction } from '@data/sync/userScope';
 export interface DaysState {
   /** Finished days, newest first. A summary is replaced whenever its day changes. */
   days: DaySummary[];
+  /** Until the first download is `complete`, `days` can lack days that the account has. */
+  downloadState: 'running' | 'failed' | 'complete';
+  readRunRecords(): Promise<RunRecord[]>;
+  /** The pistes that the runs of `dayIds` followed. */
+  listPisteLabels(dayIds: readonly string[]): Promise<PisteLabel[]>;
   /** Null for a deleted day. */
   readDay(dayId: string): Promise<SkiDay | null>;
   /** Rejects with a request error if the track is not on this device and cannot be downloaded. */
@@ -46,6 +59,7 @@ export async function loadDaysStore(
   areaCatalog: AreaCatalog,
 ): Promise<DaysStore> {
   const readScope = getUserScope(context);
+  const isDownloadComplete = await hasDownloadedAllDays(readScope);
   const importMutex = new Mutex();
   // A track never changes, and a day's summary, runs and edits all need the same one.
   let lastTrack: { dayId: string; points: readonly TrackPoint[] } | null = null;
@@ -59,6 +73,9 @@ export async function loadDaysStore(
 
   const store = createStore<DaysState>(() => ({
     days: [],
+    downloadState: isDownloadComplete ? 'complete' : 'running',
+    readRunRecords: async () => findRunRecords(await listBestRuns(readScope)),
+    listPisteLabels: (dayIds) => listPisteLabels(readScope, dayIds),
     readDay: (dayId) => readDay(readScope, dayId),
     loadPoints,
 
@@ -113,6 +130,17 @@ export async function loadDaysStore(
     store.setState({ days: sort([...keptDays, ...loadedDays], (day) => -day.startedAt) });
   }
 
+  async function updateDownloadState(): Promise<void> {
+    const isComplete = await hasDownloadedAllDays(readScope);
+    store.setState({ downloadState: isComplete ? 'complete' : 'failed' });
+  }
+
+  engine.statusStore.subscribe(({ phase }, previousStatus) => {
+    const hasPassEnded = previousStatus.phase === 'syncing' && phase !== 'syncing';
+    if (hasPassEnded && store.getState().downloadState !== 'complete') {
+      void updateDownloadState();
+    }
+  });
   engine.subscribeToRecords('days', reloadDays);
   await reloadDays();
   return store;

@@ -1,6 +1,8 @@
 import { summarizeDay } from '@core/day/summary';
 import type { DaySummary, SkiDay } from '@core/day/types';
-import type { TimeRange } from '@core/track/types';
+import { getDistinctPisteLabels } from '@core/season/pisteProgress';
+import { findBestRuns, type RunRecord } from '@core/season/records';
+import type { PisteLabel, TimeRange } from '@core/track/types';
 import type { ApiSchemas } from '@data/api/client';
 import { incrementChangeCount, selectRows } from '@data/sync/collectionRows';
 import type { UserScope } from '@data/sync/types';
@@ -23,6 +25,34 @@ export async function listDaySummaries(
   }));
 }
 
+/** The best run of every day by each metric. */
+export async function listBestRuns(scope: UserScope): Promise<RunRecord[]> {
+  const rows = await selectRows<{ json: string }>(scope, 'days', {
+    columns: 'best_runs_json AS json',
+  });
+  return rows.flatMap(({ json }) => JSON.parse(json));
+}
+
+export async function listPisteLabels(
+  scope: UserScope,
+  ids: readonly string[],
+): Promise<PisteLabel[]> {
+  const rows = await selectRows<{ json: string }>(scope, 'days', {
+    columns: 'piste_labels_json AS json',
+    ids,
+  });
+  return rows.flatMap(({ json }) => JSON.parse(json));
+}
+
+/** Whether this device has reached the end of the server's change feed. */
+export async function hasDownloadedAllDays({ executor, userId }: UserScope): Promise<boolean> {
+  const rows = await executor.queryRows(
+    "SELECT 1 FROM sync_cursors WHERE user_id = ? AND record_type = 'days' AND NOT has_more",
+    [userId],
+  );
+  return rows.length > 0;
+}
+
 export async function readDay({ executor, userId }: UserScope, id: string): Promise<SkiDay | null> {
   const [row] = await executor.queryRows<{ dayJson: string }>(
     'SELECT day_json AS dayJson FROM days WHERE user_id = ? AND id = ?',
@@ -43,12 +73,25 @@ export async function findOverlappingDayId(
 }
 
 function writeDay({ executor, userId }: UserScope, day: SkiDay): Promise<void> {
-  const summaryJson = JSON.stringify(summarizeDay(day));
   return executor.execute(
-    `INSERT INTO days (user_id, id, started_at, ended_at, summary_json, day_json)
-     VALUES (?, ?, ?, ?, ?, ?)
-     ON CONFLICT DO UPDATE SET summary_json = excluded.summary_json, day_json = excluded.day_json`,
-    [userId, day.id, day.startedAt, day.endedAt, summaryJson, JSON.stringify(day)],
+    `INSERT INTO days (
+       user_id, id, started_at, ended_at, best_runs_json, summary_json, piste_labels_json, day_json
+     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT DO UPDATE SET
+       best_runs_json = excluded.best_runs_json,
+       summary_json = excluded.summary_json,
+       piste_labels_json = excluded.piste_labels_json,
+       day_json = excluded.day_json`,
+    [
+      userId,
+      day.id,
+      day.startedAt,
+      day.endedAt,
+      JSON.stringify(findBestRuns(day)),
+      JSON.stringify(summarizeDay(day)),
+      JSON.stringify(getDistinctPisteLabels(day.analysis.runs)),
+      JSON.stringify(day),
+    ],
   );
 }
 

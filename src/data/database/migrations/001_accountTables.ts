@@ -34,7 +34,9 @@ export const CREATE_ACCOUNT_TABLES = `
     map_source TEXT NOT NULL DEFAULT 'server',
     started_at INTEGER NOT NULL,
     ended_at INTEGER NOT NULL,
+    best_runs_json TEXT NOT NULL,
     summary_json TEXT NOT NULL,
+    piste_labels_json TEXT NOT NULL,
     -- Last, so that reading the other columns skips its overflow pages.
     day_json TEXT NOT NULL,
     PRIMARY KEY (user_id, id)
@@ -78,6 +80,7 @@ export const CREATE_ACCOUNT_TABLES = `
     user_id TEXT NOT NULL,
     record_type TEXT NOT NULL,
     cursor TEXT NOT NULL,
+    has_more INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (user_id, record_type)
   )
 `;
