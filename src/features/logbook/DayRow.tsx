@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { DaySummary } from '@core/day/types';
+import { getStartDate } from '@core/season/seasonDays';
+import { useFormatter } from '@features/common/useFormatter';
+import { AppText } from '@ui/components/AppText';
+import { Icon } from '@ui/components/Icon';
+import { LineThumbnail } from '@ui/components/LineThumbnail';
+import { ListRow } from '@ui/components/ListRow';
+import { useColors } from '@ui/theme';
+
+import { getDayTitle } from './getDayTitle';
+
+const REFUSAL_REASONS: Partial<Record<string, 'tooLarge' | 'invalidTrack'>> = {
+  body_too_large: 'tooLarge',
+  track_too_large: 'tooLarge',
+  invalid_track: 'invalidTrack',
+};
+
+export const DayRow = memo(function DayRow({ day }: { day: DaySummary }): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const formatter = useFormatter();
+  const { backup } = day;
+  const figures = [
+    formatter.formatHeight(day.verticalM).text,
+    t('common.runCount', { count: day.runCount }),
+    formatter.formatDistance(day.distanceM).text,
+  ];
+  const date = formatter.formatDate(getStartDate(day), 'weekdayDayMonth');
+
+  return (
+    <ListRow
+      title={getDayTitle(day, t)}
+      onPress={() => router.push(`/days/${day.id}`)}
+      leading={
+        <LineThumbnail
+          lines={day.thumbnail.map((coordinates) => ({ coordinates, color: colors.track }))}
+        />
+      }
+      trailing={
+        backup.state === 'pending' && (
+          <View accessible role="img" aria-label={t('logbook.backupPending')}>
+            <Icon name="cloud-upload-outline" size={20} color="textSecondary" />
+          </View>
+        )
+      }
+    >
+      <AppText variant="secondaryStrong">{figures.join(' · ')}</AppText>
+      <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+        {day.areaName ? `${date} · ${day.areaName}` : date}
+      </AppText>
+      {backup.state === 'refused' && (
+        <AppText variant="captionStrong" color="error">
+          {t(`logbook.backupRefused.${REFUSAL_REASONS[backup.code] ?? 'unknown'}`)}
+        </AppText>
+      )}
+    </ListRow>
+  );
+});
