@@ -1,5 +1,10 @@
+import { Platform } from 'react-native';
+
 import type { HealthService } from '@services/health';
 
+import { healthConnectService } from './healthConnect';
+import { healthKitService } from './healthKit';
+
 export function createHealthService(): HealthService {
-  return {};
+  return Platform.OS === 'ios' ? healthKitService : healthConnectService;
 }
