@@ -1,18 +1,22 @@
 """Request dependencies that every domain uses."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
+from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
-from typing import Annotated
+from typing import Annotated, TypeVar, TypeVarTuple
 
 from anyio import Semaphore
 from fastapi import Depends
-from fastapi.concurrency import contextmanager_in_threadpool
+from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
 from fastapi.requests import HTTPConnection
 from sqlalchemy.orm import Session, sessionmaker
 
 from firnline.database import CONNECTION_POOL_SIZE
 from firnline.services import Services
 from firnline.settings import Settings
+
+Result = TypeVar("Result")
+Arguments = TypeVarTuple("Arguments")
 
 
 @dataclass(frozen=True)
@@ -47,6 +51,14 @@ async def get_db_session(context: CurrentAppContext) -> AsyncIterator[Session]:
         contextmanager_in_threadpool(context.session_factory.begin()) as db_session,
     ):
         yield db_session
+
+
+async def run_transaction(
+    context: AppContext, operation: Callable[[Session, *Arguments], Result], *arguments: *Arguments
+) -> Result:
+    """Unlike `DatabaseSession`, holds a pooled connection only while `operation` runs."""
+    async with asynccontextmanager(get_db_session)(context) as db_session:
+        return await run_in_threadpool(operation, db_session, *arguments)
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]

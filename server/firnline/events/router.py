@@ -7,12 +7,11 @@ from uuid import UUID
 
 from anyio import create_task_group
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, status
-from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from firnline.auth.sessions import UnauthorizedError, authenticate_token
-from firnline.dependencies import AppContext, CurrentAppContext
+from firnline.dependencies import AppContext, CurrentAppContext, run_transaction
 from firnline.events.hub import EventHub
 from firnline.schemas import ApiModel
 
@@ -43,14 +42,7 @@ async def receive_token(websocket: WebSocket) -> str:
 
 
 async def authenticate_user(context: AppContext, token: str) -> UUID:
-    """Holds a pooled connection only for the duration of the check."""
-
-    def read_user_id() -> UUID:
-        with context.session_factory.begin() as db_session:
-            return authenticate_token(db_session, context.settings, token).user_id
-
-    async with context.connection_semaphore:
-        return await run_in_threadpool(read_user_id)
+    return (await run_transaction(context, authenticate_token, context.settings, token)).user_id
 
 
 async def send_events(websocket: WebSocket, context: AppContext, token: str) -> None:

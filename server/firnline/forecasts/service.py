@@ -1,17 +1,13 @@
 """Holds neither a database connection nor a worker thread while it waits for the provider."""
 
 import logging
-from collections.abc import Callable
-from contextlib import asynccontextmanager
-from typing import TypeVar, TypeVarTuple
 from uuid import UUID
 
 import anyio
-from sqlalchemy.orm import Session
 
 from firnline.areas.models import SkiArea
 from firnline.areas.service import get_area
-from firnline.dependencies import AppContext, get_db_session
+from firnline.dependencies import AppContext, run_transaction
 from firnline.errors import ApiError
 from firnline.forecasts import cache
 from firnline.forecasts.models import CachedForecast
@@ -21,9 +17,6 @@ from firnline.forecasts.schemas import ForecastResponse
 PROVIDER_TIMEOUT_SEC = 10
 INITIAL_POLL_INTERVAL_SEC = 0.1
 MAX_POLL_INTERVAL_SEC = 2.0
-
-Result = TypeVar("Result")
-Arguments = TypeVarTuple("Arguments")
 
 logger = logging.getLogger(__name__)
 
@@ -36,13 +29,6 @@ class NoForecastDataError(ApiError):
 class ForecastProviderUnavailableError(ApiError):
     status_code = 503
     code = "forecast_provider_unavailable"
-
-
-async def run_transaction(
-    context: AppContext, operation: Callable[[Session, *Arguments], Result], *arguments: *Arguments
-) -> Result:
-    async with asynccontextmanager(get_db_session)(context) as db_session:
-        return await anyio.to_thread.run_sync(operation, db_session, *arguments)
 
 
 def get_forecast_location(area: SkiArea) -> ForecastLocation:

@@ -1,12 +1,10 @@
 from collections.abc import Callable
-from contextlib import asynccontextmanager
 from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request
-from fastapi.concurrency import run_in_threadpool
 
-from firnline.dependencies import AppContext, AppSettings, DatabaseSession, get_db_session
+from firnline.dependencies import AppContext, AppSettings, DatabaseSession, run_transaction
 from firnline.rate_limits.limiter import RateLimiter
 
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
@@ -39,5 +37,6 @@ async def commit_attempts(
     Call it from an entry of the route's `dependencies`. Those run before `DatabaseSession` takes a
     connection; requests that hold one while waiting for a second would deadlock a full pool.
     """
-    async with asynccontextmanager(get_db_session)(context) as db_session:
-        await run_in_threadpool(count_attempts, RateLimiter(db_session, context.settings))
+    await run_transaction(
+        context, lambda db_session: count_attempts(RateLimiter(db_session, context.settings))
+    )
