@@ -2,6 +2,8 @@ import { sort } from 'd3-array';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { BackupStatus } from '@core/day/types';
+import type { RouteOptions } from '@core/plannedRoute/search';
+import { isRouteTooLarge, MAX_ROUTE_CONTENT_BYTES } from '@core/plannedRoute/sizeLimit';
 import type { PlannedRoute } from '@core/plannedRoute/types';
 import type { AccountContext } from '@data/accountContext';
 import {
@@ -13,6 +15,11 @@ import { deleteRecord, getNextUpdatedAt } from '@data/sync/collectionRows';
 import type { SyncEngine } from '@data/sync/syncEngine';
 import { getUserScope, runUserTransaction } from '@data/sync/userScope';
 
+const DEFAULT_ROUTE_OPTIONS: RouteOptions = {
+  maxDifficulty: 'intermediate',
+  avoidDragLifts: false,
+};
+
 export interface SavedRoute extends PlannedRoute {
   backup: BackupStatus;
 }
@@ -20,6 +27,9 @@ export interface SavedRoute extends PlannedRoute {
 export interface PlannedRoutesState {
   /** Most recently changed first. */
   routes: SavedRoute[];
+  /** The skier's limits for a search. They are stored on this device only. */
+  routeOptions: RouteOptions;
+  updateRouteOptions(changes: Partial<RouteOptions>): Promise<void>;
   /** Replaces the route with `id` if it still exists, else adds one. Resolves with its id. */
   saveRoute(route: Omit<PlannedRoute, 'id' | 'updatedAt'> & { id?: string }): Promise<string>;
   renameRoute(id: string, name: string): Promise<void>;
@@ -33,11 +43,25 @@ export async function loadPlannedRoutesStore(
   engine: SyncEngine,
 ): Promise<PlannedRoutesStore> {
   const { serverClock, services } = context;
+  const optionsKey = `routeOptions:${context.userId}`;
+  const optionsJson = await services.keyValueStore.getItem(optionsKey);
 
-  const store = createStore<PlannedRoutesState>(() => ({
+  const store = createStore<PlannedRoutesState>((setState, getState) => ({
     routes: [],
+    routeOptions: optionsJson === null ? DEFAULT_ROUTE_OPTIONS : JSON.parse(optionsJson),
+
+    async updateRouteOptions(changes) {
+      const routeOptions = { ...getState().routeOptions, ...changes };
+      setState({ routeOptions });
+      await services.keyValueStore.setItem(optionsKey, JSON.stringify(routeOptions));
+    },
 
     async saveRoute(route) {
+      if (isRouteTooLarge(route.steps)) {
+        throw new RangeError(
+          `route.steps exceeds MAX_ROUTE_CONTENT_BYTES=${MAX_ROUTE_CONTENT_BYTES}`,
+        );
+      }
       const savedId = await runUserTransaction(context, async (scope) => {
         const storedRoute = route.id ? await readPlannedRoute(scope, route.id) : null;
         const id = storedRoute?.id ?? services.crypto.createUuid();

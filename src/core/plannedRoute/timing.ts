@@ -1,7 +1,7 @@
 import { sort, sum } from 'd3-array';
 
 import type { LiftType, MapFeatureProperties } from '@core/area/types';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '@core/time/constants';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@core/time/constants';
 import { getLocalDate } from '@core/time/localDate';
 import type { Run } from '@core/track/types';
 
@@ -12,10 +12,15 @@ export interface Pace {
   isPersonal: boolean;
 }
 
+export interface TimeOfDay {
+  hour: number;
+  minute: number;
+}
+
 export interface DepartureRequest {
   durationSec: number;
   /** Local time on the date of `nowT`. */
-  arrivalTime: { hour: number; minute: number };
+  arrivalTime: TimeOfDay;
   nowT: number;
   utcOffsetMin: number;
 }
@@ -37,6 +42,8 @@ export const LIFT_WAIT_SEC = 120;
 export const WALKING_SPEED_MS = 1;
 
 const SECONDS_PER_MINUTE = MS_PER_MINUTE / MS_PER_SECOND;
+const MINUTES_PER_HOUR = MS_PER_HOUR / MS_PER_MINUTE;
+const MINUTES_PER_DAY = MS_PER_DAY / MS_PER_MINUTE;
 const MIN_PACE_DISTANCE_M = 1000;
 const DEFAULT_LIFT_SPEED_MS = 3;
 const LIFT_SPEEDS_MS: Record<LiftType, number> = {
@@ -53,6 +60,20 @@ const LIFT_SPEEDS_MS: Record<LiftType, number> = {
   funicular: 7,
   railway: 5,
 };
+
+/** Returns the ids of the days that contain the runs of the pace. `days` must be newest first. */
+export function selectPaceDayIds(days: readonly { id: string; runCount: number }[]): string[] {
+  const dayIds = [];
+  let runCount = 0;
+  for (const day of days) {
+    if (runCount >= PACE_RUN_COUNT) {
+      break;
+    }
+    dayIds.push(day.id);
+    runCount += day.runCount;
+  }
+  return dayIds;
+}
 
 export function calculatePace(runs: readonly Pick<Run, 'startT' | 'endT' | 'distanceM'>[]): Pace {
   const timedRuns = runs.filter(({ startT, endT }) => endT > startT);
@@ -82,6 +103,13 @@ export function estimateDurationSec(
 
 export function roundUpToMinute(durationSec: number): number {
   return Math.ceil(Math.round(durationSec) / SECONDS_PER_MINUTE) * SECONDS_PER_MINUTE;
+}
+
+/** Wraps around midnight. */
+export function addMinutes({ hour, minute }: TimeOfDay, offsetMin: number): TimeOfDay {
+  const totalMin =
+    (hour * MINUTES_PER_HOUR + minute + offsetMin + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  return { hour: Math.floor(totalMin / MINUTES_PER_HOUR), minute: totalMin % MINUTES_PER_HOUR };
 }
 
 export function calculateDeparture({

@@ -20,3 +20,8 @@ export interface PlannedRoute {
   verticalM: number;
   updatedAt: number;
 }
+
+export interface NamedRoute extends Pick<PlannedRoute, 'areaId' | 'name' | 'steps'> {
+  /** Absent for a route that is not saved. */
+  id?: string;
+}

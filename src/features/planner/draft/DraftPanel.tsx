@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '@features/common/dialogs/Dialog';
+import { LoadingState } from '@features/common/LoadStates';
+import { AppText } from '@ui/components/AppText';
+import { Button } from '@ui/components/Button';
+import { IconBadge } from '@ui/components/IconBadge';
+import { Column, Row } from '@ui/components/Layout';
+import { ListRow } from '@ui/components/ListRow';
+import { spacing } from '@ui/tokens';
+
+import { NoRouteNotice } from '../route/NoRouteNotice';
+import { RouteDetails } from '../route/RouteDetails';
+import { RouteStats } from '../route/RouteStats';
+import { SavedRouteList } from '../saved/SavedRouteList';
+import { SavedRouteMenu } from '../saved/SavedRouteMenu';
+import type { Planner } from '../usePlanner';
+import type { DraftEditor } from './useDraftEditor';
+
+function FailedConnectionDialog({ editor }: { editor: DraftEditor }): ReactNode {
+  const { t } = useTranslation();
+  const { failedConnection, connectStep, dismissFailedConnection } = editor;
+  return (
+    failedConnection && (
+      <Dialog title={t('planner.noRoute.title')} onClose={dismissFailedConnection}>
+        <NoRouteNotice
+          alternatives={failedConnection.alternatives}
+          onApply={(options) => connectStep(failedConnection.index, options)}
+        />
+        <Button label={t('common.cancel')} variant="text" onPress={dismissFailedConnection} />
+      </Dialog>
+    )
+  );
+}
+
+function FirstStepHint({ isReady }: { isReady: boolean }): ReactNode {
+  const { t } = useTranslation();
+  return isReady ? (
+    <ListRow
+      title={t('planner.emptyTitle')}
+      subtitle={t('planner.emptyMessage')}
+      leading={<IconBadge icon="gesture-tap" size={56} />}
+    />
+  ) : (
+    <LoadingState blockHeights={[80]} />
+  );
+}
+
+export function DraftPanel({ planner }: { planner: Planner }): ReactNode {
+  const { area, draft, editor, summary } = planner;
+  return (
+    <>
+      {draft.savedRoute && (
+        <Row style={{ marginVertical: -spacing.sm }}>
+          <Column fill>
+            <AppText role="heading" variant="title" numberOfLines={2}>
+              {draft.savedRoute.name}
+            </AppText>
+          </Column>
+          <SavedRouteMenu route={draft.savedRoute} onDeleted={draft.closeRoute} />
+        </Row>
+      )}
+      {summary.steps.length > 0 ? (
+        <>
+          <RouteStats summary={summary} pace={planner.pace} />
+          <RouteDetails
+            steps={summary.steps}
+            convention={area.difficultyConvention}
+            editor={editor}
+          />
+        </>
+      ) : (
+        <Column>
+          {planner.isPro && <FirstStepHint isReady={editor !== null} />}
+          <SavedRouteList areaId={area.id} onOpen={planner.openSavedRoute} />
+        </Column>
+      )}
+      {editor && <FailedConnectionDialog editor={editor} />}
+    </>
+  );
+}
