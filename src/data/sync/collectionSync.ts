@@ -81,8 +81,8 @@ export function createCollectionSync<LocalRecord, ServerRecord extends { id: str
       await purgeRecord(scope, type, id);
     }
     await scope.executor.execute(
-      'REPLACE INTO sync_cursors (user_id, record_type, cursor) VALUES (?, ?, ?)',
-      [scope.userId, type, page.cursor],
+      'REPLACE INTO sync_cursors (user_id, record_type, cursor, has_more) VALUES (?, ?, ?, ?)',
+      [scope.userId, type, page.cursor, Number(page.hasMore)],
     );
   }
 
