@@ -1,13 +1,158 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { getDefaultPosition } from '@core/area/defaultPosition';
+import { createRegionAround, selectAreaInRegion, type MapRegion } from '@core/area/mapRegion';
+import type { AreaMatch, AreaSearchResult, SkiArea } from '@core/area/types';
+import { containsPosition } from '@core/geo/boundingBox';
+import { toCoordinate } from '@core/geo/distance';
+import type { LatLon } from '@core/geo/types';
 import type { AccountContext } from '@data/accountContext';
-import type { AccountData } from '@state/accountData';
+import { createNearestAreaLookup } from '@data/areas/nearestAreaLookup';
+import type { CameraTarget } from '@services/mapView';
 
-export type SelectedAreaStore = StoreApi<object>;
+import type { AccountData } from './accountData';
+import { subscribeToResume } from './subscribeToResume';
+
+const POSITION_ZOOM = 14;
+const OVERVIEW_ZOOM = 9;
+
+export type AreaSelection =
+  | { type: 'loading'; area: null }
+  /** A `suggested` area is shown to a new user whose position is unknown. */
+  | { type: 'selected' | 'suggested'; area: SkiArea }
+  | { type: 'empty'; area: null; nearestMatch: AreaMatch | null; isFromCache: boolean };
+
+interface SelectedAreaState {
+  selection: AreaSelection;
+  cameraTarget: CameraTarget | null;
+  openArea(area: SkiArea): Promise<void>;
+  /** Selects the area in the region that the user has panned to. The camera stays. */
+  browseRegion(region: MapRegion): Promise<void>;
+  centerOnPosition(position: LatLon): Promise<void>;
+  /** Opens the area at `position`, unless the user is browsing. */
+  followPosition(position: LatLon | null): Promise<void>;
+  /** Repeats the last lookup if the server did not answer it. */
+  retryLookup(): Promise<void>;
+}
+
+export type SelectedAreaStore = StoreApi<SelectedAreaState>;
+
+function createEmptySelection({ matches, isFromCache }: AreaSearchResult): AreaSelection {
+  return { type: 'empty', area: null, nearestMatch: matches[0] ?? null, isFromCache };
+}
 
 export async function loadSelectedAreaStore(
-  _context: AccountContext,
-  _data: AccountData,
+  context: AccountContext,
+  { areaCatalog }: AccountData,
 ): Promise<SelectedAreaStore> {
-  return createStore(() => ({}));
+  const { device } = context.services;
+  const lookup = createNearestAreaLookup(areaCatalog, context.signal);
+  const [lastArea] = await areaCatalog.getRecentAreas();
+  /** Whether the user has chosen a view since the app entered the foreground. */
+  let isBrowsing = false;
+
+  const store = createStore<SelectedAreaState>(() => ({
+    selection: lastArea ? { type: 'selected', area: lastArea } : { type: 'loading', area: null },
+    cameraTarget: lastArea ? { bounds: lastArea.bbox } : null,
+    browseRegion,
+    followPosition: (position) => (position ? openAreaAt(position) : suggestArea()),
+    retryLookup: lookup.retryRequest,
+    openArea(area) {
+      isBrowsing = true;
+      lookup.cancelRequest();
+      return showArea(area);
+    },
+    centerOnPosition(position) {
+      store.setState({ cameraTarget: { center: toCoordinate(position), zoom: POSITION_ZOOM } });
+      return browseRegion(createRegionAround(position));
+    },
+  }));
+
+  /** A suggested area does not count. */
+  function getSelectedArea(): SkiArea | null {
+    const { selection } = store.getState();
+    return selection.type === 'selected' ? selection.area : null;
+  }
+
+  function findArea(region: MapRegion, { matches }: AreaSearchResult): SkiArea | null {
+    const areas = matches.map(({ area }) => area);
+    return selectAreaInRegion(region, areas, getSelectedArea());
+  }
+
+  function setSelectedArea(area: SkiArea): Promise<void> {
+    store.setState({ selection: { type: 'selected', area } });
+    return areaCatalog.addRecentArea(area.id);
+  }
+
+  function showArea(area: SkiArea): Promise<void> {
+    store.setState({ cameraTarget: { bounds: area.bbox } });
+    return setSelectedArea(area);
+  }
+
+  function showOverview(position: LatLon, result: AreaSearchResult): void {
+    store.setState({
+      selection: createEmptySelection(result),
+      cameraTarget: { center: toCoordinate(position), zoom: OVERVIEW_ZOOM },
+    });
+  }
+
+  async function browseRegion(region: MapRegion): Promise<void> {
+    isBrowsing = true;
+    const shownArea = store.getState().selection.area;
+    if (shownArea && containsPosition(shownArea.bbox, region.center)) {
+      lookup.cancelRequest();
+      return;
+    }
+    await lookup.startRequest(region.center, async (result) => {
+      const area = findArea(region, result);
+      if (area) {
+        await setSelectedArea(area);
+      } else {
+        store.setState({ selection: createEmptySelection(result) });
+      }
+    });
+  }
+
+  async function openAreaAt(position: LatLon): Promise<void> {
+    const selectedArea = getSelectedArea();
+    const isInSelectedArea = selectedArea && containsPosition(selectedArea.bbox, position);
+    if (isInSelectedArea || (isBrowsing && store.getState().selection.type !== 'suggested')) {
+      return;
+    }
+    await lookup.startRequest(position, async (result) => {
+      const area = findArea(createRegionAround(position), result);
+      if (area && area.id !== getSelectedArea()?.id) {
+        await showArea(area);
+      } else if (!getSelectedArea()) {
+        showOverview(position, result);
+      }
+    });
+  }
+
+  async function suggestArea(): Promise<void> {
+    if (store.getState().selection.type !== 'loading') {
+      return;
+    }
+    const position = getDefaultPosition(device.getLanguageTags());
+    await lookup.startRequest(position, (result) => {
+      const area = result.matches[0]?.area;
+      if (area) {
+        store.setState({
+          selection: { type: 'suggested', area },
+          cameraTarget: { bounds: area.bbox },
+        });
+      } else {
+        showOverview(position, result);
+      }
+    });
+  }
+
+  subscribeToResume(context, () => void lookup.retryRequest());
+  context.signal.addEventListener(
+    'abort',
+    device.subscribeToForeground(() => {
+      isBrowsing = false;
+    }),
+  );
+  return store;
 }

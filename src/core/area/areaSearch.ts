@@ -29,7 +29,7 @@ export function splitSearchWords(text: string): string[] {
   return foldedText.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
-function createMatch(area: SkiArea, position: LatLon | null): AreaMatch {
+export function createMatch(area: SkiArea, position: LatLon | null): AreaMatch {
   return { area, distanceM: position && Math.round(getDistanceToBoundsM(position, area.bbox)) };
 }
 

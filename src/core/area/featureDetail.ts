@@ -1,4 +1,4 @@
-import { getLineLengthM } from '@core/geo/distance';
+import { getLineLengthM, RADIANS_PER_DEGREE } from '@core/geo/distance';
 import { getDirectedSteps } from '@core/plannedRoute/featureRules';
 import { buildElevationProfile, type ProfilePoint } from '@core/plannedRoute/summary';
 
@@ -14,6 +14,7 @@ export interface LineDetail {
   parts: LineFeature[];
   lengthM: number;
   verticalM: number;
+  averageSlopeDeg: number;
   /** In the direction of travel. */
   profile: ProfilePoint[];
 }
@@ -30,12 +31,15 @@ export type FeatureDetail = LineDetail | PointDetail;
 function createLineDetail(properties: MapFeatureProperties, parts: LineFeature[]): LineDetail {
   const coordinates = joinParts(parts.map((part) => getDirectedSteps(part)[0].coordinates));
   const profile = buildElevationProfile([{ feature: properties, coordinates }]);
+  const lengthM = getLineLengthM(coordinates);
+  const verticalM = getVerticalM(coordinates);
   return {
     type: 'line',
     properties,
     parts,
-    lengthM: getLineLengthM(coordinates),
-    verticalM: getVerticalM(coordinates),
+    lengthM,
+    verticalM,
+    averageSlopeDeg: Math.atan2(verticalM, lengthM) / RADIANS_PER_DEGREE,
     profile: profile?.sections[0]?.points ?? [],
   };
 }

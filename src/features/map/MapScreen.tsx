@@ -1,36 +1,57 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
-import type { MapFeature } from '@core/area/types';
+import { toLatLon } from '@core/geo/distance';
 import { useAccount } from '@features/common/appContext';
-import { getFeatureName } from '@features/common/featureLabels';
-import { useAsyncData } from '@features/common/useAsyncData';
-import { DownloadButton } from '@features/offlineMaps/DownloadButton';
-import { PlanRouteButton } from '@features/planner/PlanRouteButton';
-import { RecordButton } from '@features/recording/RecordButton';
 import { MapScaffold } from '@features/skiMap/MapScaffold';
-import { useAreaMap } from '@features/skiMap/useAreaMap';
-import { WeatherTeaser } from '@features/weather/WeatherTeaser';
-import { AppText } from '@ui/components/AppText';
+import type { MapViewport } from '@services/mapView';
+
+import { AreaSheet } from './AreaSheet';
+import { FeatureSheet } from './FeatureSheet';
+import { LoadingIndicator } from './LoadingIndicator';
+import { LocationOffDialog } from './LocationOffDialog';
+import { MapControls } from './MapControls';
+import { useFeatureSelection } from './useFeatureSelection';
+import { useOwnPosition } from './useOwnPosition';
+import { useRefreshedAreaMap } from './useRefreshedAreaMap';
 
 export function MapScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { areaCatalog } = useAccount();
-  const nearest = useAsyncData(
-    useCallback(() => areaCatalog.findNearestAreas({ lat: 45.62, lon: 14.72 }), [areaCatalog]),
-  );
-  const { data } = useAreaMap(nearest.data?.matches[0]?.area.id ?? null);
-  const cameraTarget = useMemo(() => (data ? { bounds: data.area.bbox } : null), [data]);
-  const [feature, setFeature] = useState<MapFeature | null>(null);
+  const { selection, cameraTarget, browseRegion } = useStore(useAccount().selectedAreaStore);
+  const { position, locateUser, isLocationOff, dismissLocationOff } = useOwnPosition();
+  const areaMap = useRefreshedAreaMap(selection.area?.id ?? null);
+  const area = areaMap.data?.area ?? selection.area;
+  const features = areaMap.data?.features;
+  const { detail, highlight, selectFeature } = useFeatureSelection(features);
+
+  function handleViewportChange({ center, bounds, isUserInteraction }: MapViewport): void {
+    if (isUserInteraction) {
+      void browseRegion({ center: toLatLon(center), bounds });
+    }
+  }
+
   return (
-    <MapScaffold isTab map={{ ...data, cameraTarget, onPress: setFeature }} topControls={null}>
-      <AppText variant="sheetTitle">
-        {feature ? getFeatureName(feature.properties, t) : data?.area.name}
-      </AppText>
-      {data && <WeatherTeaser area={data.area} />}
-      <RecordButton />
-      {data && <PlanRouteButton area={data.area} />}
-      {data && <DownloadButton area={data.area} />}
-    </MapScaffold>
+    <>
+      <MapScaffold
+        isTab
+        map={{
+          area,
+          features,
+          position,
+          cameraTarget,
+          ...highlight,
+          onPress: selectFeature,
+          onViewportChange: handleViewportChange,
+        }}
+        topControls={<MapControls area={area} onLocate={locateUser} />}
+        sheetAccessory={area && areaMap.status === 'loading' && <LoadingIndicator />}
+      >
+        {area && detail ? (
+          <FeatureSheet area={area} detail={detail} onClose={() => selectFeature(null)} />
+        ) : (
+          <AreaSheet selection={selection} area={area} areaMap={areaMap} onLocate={locateUser} />
+        )}
+      </MapScaffold>
+      {isLocationOff && <LocationOffDialog onClose={dismissLocationOff} />}
+    </>
   );
 }

@@ -1,0 +1,45 @@
+import { least } from 'd3-array';
+
+import { METERS_PER_DEGREE_LAT, RADIANS_PER_DEGREE } from '@core/geo/distance';
+import type { BoundingBox, LatLon } from '@core/geo/types';
+
+import { getDistanceToBoundsM, intersectsBounds } from './areaGeometry';
+import { selectArea } from './selectArea';
+import type { SkiArea } from './types';
+
+/** Includes the village and the car parks below the lifts. */
+const VICINITY_RADIUS_M = 2000;
+
+export interface MapRegion {
+  center: LatLon;
+  bounds: BoundingBox;
+}
+
+export function createRegionAround({ lat, lon }: LatLon): MapRegion {
+  const latMargin = VICINITY_RADIUS_M / METERS_PER_DEGREE_LAT;
+  const lonMargin = latMargin / Math.cos(lat * RADIANS_PER_DEGREE);
+  return {
+    center: { lat, lon },
+    bounds: [lon - lonMargin, lat - latMargin, lon + lonMargin, lat + latMargin],
+  };
+}
+
+/**
+ * Returns the area at `center`, else the nearest one within `bounds`. `currentArea` takes precedence
+ * in both cases, so the selection is stable among nested and neighboring areas.
+ */
+export function selectAreaInRegion(
+  { center, bounds }: MapRegion,
+  areas: readonly SkiArea[],
+  currentArea: SkiArea | null,
+): SkiArea | null {
+  const currentAreas = currentArea ? [currentArea] : [];
+  const isVisible = (area: SkiArea): boolean => intersectsBounds(area, bounds);
+  return (
+    selectArea([center], currentAreas) ??
+    selectArea([center], areas) ??
+    currentAreas.find(isVisible) ??
+    least(areas.filter(isVisible), ({ bbox }) => getDistanceToBoundsM(center, bbox)) ??
+    null
+  );
+}
