@@ -4,6 +4,7 @@ import type { PisteLabel, Run } from '@core/track/types';
 export interface PisteProgress {
   skiedCount: number;
   totalCount: number;
+  skiedFraction: number;
   remainingPistes: Piste[];
 }
 
@@ -22,6 +23,7 @@ export function getPisteProgress(
   return {
     skiedCount: skiedPistes.size,
     totalCount: pistes.length,
+    skiedFraction: pistes.length === 0 ? 0 : skiedPistes.size / pistes.length,
     remainingPistes: pistes.filter((piste) => !skiedPistes.has(piste)),
   };
 }

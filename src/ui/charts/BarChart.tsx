@@ -28,41 +28,9 @@ interface BarChartProps {
   height: number;
   /** For use on a `SummaryCard`. */
   isInverse?: boolean;
-  formatBarLabel?: (barIndex: number) => string;
 }
 
-/** Labels every bar if there is room, else the first, the middle and the last one. */
-function BarLabels({
-  barCount,
-  formatBarLabel,
-}: {
-  barCount: number;
-  formatBarLabel: (barIndex: number) => string;
-}): ReactNode {
-  if (barCount > MAX_LABEL_COUNT) {
-    const lastIndex = barCount - 1;
-    return <AxisLabels labels={[0, Math.floor(lastIndex / 2), lastIndex].map(formatBarLabel)} />;
-  }
-  return (
-    <Row>
-      {Array.from({ length: barCount }, (_, index) => (
-        <Column key={index} fill align="center">
-          <AppText variant="caption" color="textSecondary">
-            {formatBarLabel(index)}
-          </AppText>
-        </Column>
-      ))}
-    </Row>
-  );
-}
-
-export function BarChart({
-  label,
-  bars,
-  height,
-  isInverse = false,
-  formatBarLabel,
-}: BarChartProps): ReactNode {
+export function BarChart({ label, bars, height, isInverse = false }: BarChartProps): ReactNode {
   const colors = useColors();
   const { width, onLayout } = useLayoutSize();
   const barColor = isInverse ? colors.inverseSecondary : colors.secondary;
@@ -75,25 +43,49 @@ export function BarChart({
   );
 
   return (
-    <Column gap="xs" onLayout={onLayout}>
-      <View accessible role="img" aria-label={label} style={{ height }}>
-        {width > 0 && (
-          <Svg width="100%" height={height}>
-            {bars.map(({ value, isHighlighted }, index) => (
-              <Rect
-                key={index}
-                x={(index + 0.5) * bandWidth - barWidth / 2}
-                y={height - heightScale(value)}
-                width={barWidth}
-                height={heightScale(value)}
-                rx={Math.min(barWidth / 2, MAX_CORNER_RADIUS)}
-                fill={isHighlighted ? highlightColor : barColor}
-              />
-            ))}
-          </Svg>
-        )}
-      </View>
-      {formatBarLabel && <BarLabels barCount={bars.length} formatBarLabel={formatBarLabel} />}
-    </Column>
+    <View accessible role="img" aria-label={label} onLayout={onLayout} style={{ height }}>
+      {width > 0 && (
+        <Svg width="100%" height={height}>
+          {bars.map(({ value, isHighlighted }, index) => (
+            <Rect
+              key={index}
+              x={(index + 0.5) * bandWidth - barWidth / 2}
+              y={height - heightScale(value)}
+              width={barWidth}
+              height={heightScale(value)}
+              rx={Math.min(barWidth / 2, MAX_CORNER_RADIUS)}
+              fill={isHighlighted ? highlightColor : barColor}
+            />
+          ))}
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+interface BarLabelsProps<Item> {
+  /** One for each bar of the chart above. */
+  items: readonly Item[];
+  formatLabel: (item: Item) => string;
+}
+
+/** Labels every bar if there is room, else the first, the middle and the last one. */
+export function BarLabels<Item>({ items, formatLabel }: BarLabelsProps<Item>): ReactNode {
+  if (items.length > MAX_LABEL_COUNT) {
+    const lastIndex = items.length - 1;
+    const labeledIndexes = [0, Math.floor(lastIndex / 2), lastIndex];
+    const labeledItems = items.filter((_, index) => labeledIndexes.includes(index));
+    return <AxisLabels labels={labeledItems.map(formatLabel)} />;
+  }
+  return (
+    <Row>
+      {items.map((item, index) => (
+        <Column key={index} fill align="center">
+          <AppText variant="caption" color="textSecondary">
+            {formatLabel(item)}
+          </AppText>
+        </Column>
+      ))}
+    </Row>
   );
 }

@@ -1,0 +1,1 @@
+export { PistesSkiedScreen as default } from '@features/pistesSkied/PistesSkiedScreen';

@@ -1,0 +1,120 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SkiArea } from '@core/area/types';
+import type { PisteProgress } from '@core/season/pisteProgress';
+import { ErrorState, LoadingState } from '@features/common/LoadStates';
+import { navigateBack } from '@features/common/navigateBack';
+import { Screen, ScreenScrollView } from '@features/common/Screen';
+import { MapScaffold } from '@features/skiMap/MapScaffold';
+import { AppText } from '@ui/components/AppText';
+import { Banner } from '@ui/components/Banner';
+import { ListCard } from '@ui/components/Card';
+import { IconButton } from '@ui/components/IconButton';
+import { Column } from '@ui/components/Layout';
+import { ProgressBar } from '@ui/components/ProgressBar';
+import { SegmentedControl } from '@ui/components/SegmentedControl';
+import { shadows } from '@ui/tokens';
+
+import { PisteRow } from './PisteRow';
+import { RemainingPisteList } from './RemainingPisteList';
+import { usePisteMap } from './usePisteMap';
+import { usePisteProgress } from './usePisteProgress';
+
+interface ProgressSectionProps {
+  area: SkiArea;
+  progress: PisteProgress;
+  onSelect: (pisteId: string) => void;
+}
+
+function ProgressSection({ area, progress, onSelect }: ProgressSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { skiedCount, totalCount, skiedFraction, remainingPistes } = progress;
+  if (totalCount === 0) {
+    return <Banner message={t('pistesSkied.noPistes')} />;
+  }
+  return (
+    <Column gap="sm">
+      <AppText variant="bodyStrong">
+        {t('pistesSkied.progress', { skiedCount, count: totalCount })}
+      </AppText>
+      <ProgressBar label={t('pistesSkied.title')} fraction={skiedFraction} />
+      <RemainingPisteList
+        pistes={remainingPistes}
+        convention={area.difficultyConvention}
+        onSelect={onSelect}
+      />
+    </Column>
+  );
+}
+
+export function PistesSkiedScreen(): ReactNode {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ areaId: string; season?: string }>();
+  const [season, setSeason] = useState(params.season ?? null);
+  const { areaMap, progress, failure } = usePisteProgress(params.areaId, season);
+  const { mapProps, selectedPiste, selectPiste } = usePisteMap(areaMap, progress?.remainingPistes);
+  const area = areaMap?.area;
+
+  if (failure) {
+    return (
+      <Screen title={t('pistesSkied.title')}>
+        <ScreenScrollView>
+          <ErrorState error={failure.error} onRetry={failure.reload} />
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
+  return (
+    <MapScaffold
+      map={mapProps}
+      collapsedFraction={0.45}
+      topControls={
+        <>
+          <IconButton
+            variant="map"
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={navigateBack}
+          />
+          {area && selectedPiste && (
+            <ListCard style={{ flex: 1, paddingRight: 0, boxShadow: shadows.control }}>
+              <PisteRow
+                piste={selectedPiste}
+                convention={area.difficultyConvention}
+                actions={
+                  <IconButton
+                    icon="close"
+                    label={t('common.close')}
+                    onPress={() => selectPiste(undefined)}
+                  />
+                }
+              />
+            </ListCard>
+          )}
+        </>
+      }
+    >
+      <AppText role="heading" variant="sheetTitle" numberOfLines={2}>
+        {area?.name ?? t('pistesSkied.title')}
+      </AppText>
+      {params.season ? (
+        <SegmentedControl
+          label={t('common.season')}
+          options={[
+            { value: params.season, label: params.season },
+            { value: null, label: t('records.allTime') },
+          ]}
+          value={season}
+          onChange={setSeason}
+        />
+      ) : null}
+      {area && progress ? (
+        <ProgressSection area={area} progress={progress} onSelect={selectPiste} />
+      ) : (
+        <LoadingState blockHeights={[40, 56, 56, 56]} />
+      )}
+    </MapScaffold>
+  );
+}
