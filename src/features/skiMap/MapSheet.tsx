@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
@@ -36,7 +36,8 @@ interface MapSheetProps {
   children: ReactNode;
 }
 
-export function MapSheet({
+// Memoized, so that a moving marker renders only the map.
+export const MapSheet = memo(function MapSheet({
   collapsedHeight,
   expandedHeight,
   bottomInset,
@@ -78,7 +79,7 @@ export function MapSheet({
       </BottomSheetScrollView>
     </BottomSheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sheet: {

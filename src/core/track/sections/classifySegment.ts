@@ -15,11 +15,17 @@ interface ClassificationContext {
   edits: DayEdits;
 }
 
-/** Tests the midpoint, so that an edit still applies after a trim has moved an end of `samples`. */
-function isCoveredBy(samples: readonly Sample[], ranges: readonly TimeRange[]): boolean {
-  const { startT, endT } = getTimeRange(samples);
+function containsMidpoint(outer: TimeRange, { startT, endT }: TimeRange): boolean {
   const middleT = (startT + endT) / 2;
-  return ranges.some((range) => range.startT <= middleT && middleT <= range.endT);
+  return outer.startT <= middleT && middleT <= outer.endT;
+}
+
+/** Tests midpoints, so that an edit still applies after a trim has shortened or restored `samples`. */
+function isCoveredBy(samples: readonly Sample[], ranges: readonly TimeRange[]): boolean {
+  const sampleRange = getTimeRange(samples);
+  return ranges.some(
+    (range) => containsMidpoint(range, sampleRange) || containsMidpoint(sampleRange, range),
+  );
 }
 
 function omitIncludedRanges(
