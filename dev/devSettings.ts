@@ -3,6 +3,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SimulatedBillingOutcome } from './standIns/billing';
+import { DEFAULT_LOCATION_SETTINGS, type LocationSettings } from './standIns/location/settings';
 
 /** Something that left the app through a stand-in. */
 export interface DevEvent {
@@ -16,7 +17,7 @@ export interface DevEvent {
   detail: string;
 }
 
-export interface DevSettings {
+export interface DevSettings extends LocationSettings {
   isPanelVisible: boolean;
   isAirplaneMode: boolean;
   clockOffsetMs: number;
@@ -32,6 +33,7 @@ declare global {
 }
 
 const DEFAULT_SETTINGS: DevSettings = {
+  ...DEFAULT_LOCATION_SETTINGS,
   isPanelVisible: true,
   isAirplaneMode: false,
   clockOffsetMs: 0,

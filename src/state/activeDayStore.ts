@@ -12,6 +12,7 @@ import {
   readActiveDay,
   readActiveDayPoints,
   resumeActiveDay,
+  startSegment,
 } from '@data/days/activeDayRepository';
 import { finishActiveDay } from '@data/days/dayCreation';
 import type { SyncEngine } from '@data/sync/syncEngine';
@@ -27,6 +28,8 @@ export interface ActiveDayState {
   /** For crash recovery: the time after the last point does not count as recorded. */
   pauseInterruptedDay(): Promise<void>;
   resumeDay(): Promise<void>;
+  /** A pause and a resume in one transaction. */
+  startSegment(): Promise<void>;
   /** The stored points later than `afterT`, or all of them, in time order. */
   readPoints(afterT?: number): Promise<TrackPoint[]>;
   /** Resolves with the day's id, or with null if it had fewer than 2 points and was discarded. */
@@ -69,6 +72,7 @@ export async function loadActiveDayStore(
     pauseDay: () => runTransition(pauseActiveDay),
     pauseInterruptedDay: () => runTransition(pauseInterruptedDay),
     resumeDay: () => runTransition(resumeActiveDay),
+    startSegment: () => runTransition(startSegment),
     readPoints: (afterT) => readActiveDayPoints(readScope, afterT),
     finishDay: (options) =>
       mutex.runExclusive(async () => {

@@ -38,7 +38,7 @@ export async function pauseActiveDay(scope: UserScope, pausedAt: number): Promis
 }
 
 /** Pauses as of the last stored point, so the time since a crash does not count as recorded. */
-export async function pauseInterruptedDay(scope: UserScope, now: number): Promise<void> {
+async function pauseAtLastPoint(scope: UserScope, now: number): Promise<void> {
   const [row] = await scope.executor.queryRows<{ lastT: number | null }>(
     'SELECT max(t) AS lastT FROM active_day_points WHERE user_id = ?',
     [scope.userId],
@@ -53,8 +53,14 @@ async function pauseOtherUserDay({ executor, userId }: UserScope, now: number): 
     [userId],
   );
   if (other) {
-    await pauseInterruptedDay({ executor, userId: other.userId }, now);
+    await pauseAtLastPoint({ executor, userId: other.userId }, now);
   }
+}
+
+/** Pauses the day that is recording on this device, whichever user it belongs to. */
+export async function pauseInterruptedDay(scope: UserScope, now: number): Promise<void> {
+  await pauseOtherUserDay(scope, now);
+  await pauseAtLastPoint(scope, now);
 }
 
 /** Keeps the user's active day if there is one. */
@@ -78,6 +84,11 @@ export async function resumeActiveDay(scope: UserScope, resumedAt: number): Prom
      WHERE user_id = ? AND state = 'paused'`,
     [resumedAt, scope.userId],
   );
+}
+
+export async function startSegment(scope: UserScope, startedAt: number): Promise<void> {
+  await pauseActiveDay(scope, startedAt);
+  await resumeActiveDay(scope, startedAt);
 }
 
 export async function deleteActiveDay({ executor, userId }: UserScope): Promise<void> {
