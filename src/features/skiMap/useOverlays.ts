@@ -10,7 +10,12 @@ import {
   LINE_LABEL_LAYERS,
   POINT_OF_INTEREST_LAYERS,
 } from './layers/areaLayers';
-import { BAND_LAYERS, POSITION_LAYERS, TRACK_LAYERS } from './layers/trackLayers';
+import {
+  BAND_LAYERS,
+  OPEN_TRACK_LAYERS,
+  POSITION_LAYERS,
+  TRACK_LAYERS,
+} from './layers/trackLayers';
 import {
   createAreaLineData,
   createLineData,
@@ -32,6 +37,8 @@ export interface MapContent {
   features?: readonly MapFeature[];
   /** Drawn over the pistes, which are dimmed whenever this is set. */
   trackLines?: readonly MapLine[];
+  /** The end of a live track. It has its own source, so a fix does not upload `trackLines` again. */
+  openTrackLines?: readonly MapLine[];
   /** Wide bands under the pistes: a planned route or a highlighted feature. */
   bands?: readonly MapLine[];
   position?: LatLon | null;
@@ -41,6 +48,7 @@ export function useOverlays({
   area,
   features = NO_FEATURES,
   trackLines,
+  openTrackLines,
   bands,
   position,
 }: MapContent): MapOverlay[] {
@@ -58,6 +66,7 @@ export function useOverlays({
     [features, convention],
   );
   const trackData = useMemo(() => createLineData(trackLines), [trackLines]);
+  const openTrackData = useMemo(() => createLineData(openTrackLines), [openTrackLines]);
   const pointData = useMemo(() => createPointOfInterestData(pointFeatures), [pointFeatures]);
   const positionData = useMemo(() => createPositionData(position), [position]);
 
@@ -66,6 +75,12 @@ export function useOverlays({
     { id: 'areaLines', data: lineData, layers: AREA_LINE_LAYERS },
     { id: 'lineLabels', data: labelData, layers: LINE_LABEL_LAYERS },
     { id: 'tracks', data: trackData, layers: TRACK_LAYERS, sourceOptions: TRACK_OPTIONS },
+    {
+      id: 'openTracks',
+      data: openTrackData,
+      layers: OPEN_TRACK_LAYERS,
+      sourceOptions: TRACK_OPTIONS,
+    },
     {
       id: 'pointsOfInterest',
       data: pointData,

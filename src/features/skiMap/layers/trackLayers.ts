@@ -27,6 +27,11 @@ export const TRACK_LAYERS: OverlayLayer[] = [
   },
 ];
 
+export const OPEN_TRACK_LAYERS: OverlayLayer[] = TRACK_LAYERS.map((layer) => ({
+  ...layer,
+  id: `${layer.id}Open`,
+}));
+
 export const POSITION_LAYERS: OverlayLayer[] = [
   {
     id: 'positionHalo',
