@@ -74,6 +74,11 @@ export async function loadSelectedAreaStore(
     return selection.type === 'selected' ? selection.area : null;
   }
 
+  function isInSelectedArea(position: LatLon): boolean {
+    const area = getSelectedArea();
+    return area !== null && containsPosition(area.bbox, position);
+  }
+
   function findArea(region: MapRegion, { matches }: AreaSearchResult): SkiArea | null {
     const areas = matches.map(({ area }) => area);
     return selectAreaInRegion(region, areas, getSelectedArea());
@@ -98,8 +103,7 @@ export async function loadSelectedAreaStore(
 
   async function browseRegion(region: MapRegion): Promise<void> {
     isBrowsing = true;
-    const shownArea = store.getState().selection.area;
-    if (shownArea && containsPosition(shownArea.bbox, region.center)) {
+    if (isInSelectedArea(region.center)) {
       lookup.cancelRequest();
       return;
     }
@@ -114,9 +118,7 @@ export async function loadSelectedAreaStore(
   }
 
   async function openAreaAt(position: LatLon): Promise<void> {
-    const selectedArea = getSelectedArea();
-    const isInSelectedArea = selectedArea && containsPosition(selectedArea.bbox, position);
-    if (isInSelectedArea || (isBrowsing && store.getState().selection.type !== 'suggested')) {
+    if (isBrowsing || isInSelectedArea(position)) {
       return;
     }
     await lookup.startRequest(position, async (result) => {

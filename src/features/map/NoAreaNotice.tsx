@@ -23,7 +23,7 @@ export function NoAreaNotice({ nearestMatch, isFromCache }: NoAreaNoticeProps): 
   return (
     <Column gap="sm">
       <AppText role="heading" variant={useIsCompact() ? 'title' : 'sheetTitle'}>
-        {t('map.noAreaTitle')}
+        {t(isFromCache ? 'map.noCachedAreaTitle' : 'map.noAreaTitle')}
       </AppText>
       {isFromCache && <CachedResultsBanner onRetry={retryLookup.run} />}
       {nearestMatch ? (

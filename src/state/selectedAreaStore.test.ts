@@ -1,0 +1,146 @@
+import { createRegionAround } from '@core/area/mapRegion';
+import { getCenter } from '@core/geo/boundingBox';
+import { createTestPhone, launchSignedIn } from '@test/createTestPhone';
+import { buildArea } from '@test/factories/areas';
+
+const HOME_AREA = buildArea();
+const CANADIAN_AREA = buildArea({ id: 'canadian', country: 'CA', bbox: [-123, 50, -122.9, 50.1] });
+const HOME_POSITION = getCenter(HOME_AREA.bbox);
+const CANADIAN_REGION = createRegionAround(getCenter(CANADIAN_AREA.bbox));
+const CITY_POSITION = { lat: 46.05, lon: 14.5 };
+
+beforeEach(() => jest.useFakeTimers());
+
+async function setUp() {
+  const phone = createTestPhone();
+  phone.areaData.addArea(HOME_AREA);
+  phone.areaData.addArea(CANADIAN_AREA);
+  const launchApp = async () => (await launchSignedIn(phone)).account.selectedAreaStore.getState;
+  return { ...phone, launchApp, getState: await launchApp() };
+}
+
+async function setUpWithLastArea() {
+  const phone = await setUp();
+  await phone.getState().browseRegion(CANADIAN_REGION);
+  return { ...phone, getState: await phone.launchApp() };
+}
+
+test('starts on the last area used', async () => {
+  const { getState } = await setUpWithLastArea();
+
+  expect(getState()).toMatchObject({
+    selection: { type: 'selected', area: CANADIAN_AREA },
+    cameraTarget: { bounds: CANADIAN_AREA.bbox },
+  });
+});
+
+test('the area at the position replaces the last area', async () => {
+  const { getState } = await setUpWithLastArea();
+
+  await getState().followPosition(HOME_POSITION);
+
+  expect(getState()).toMatchObject({
+    selection: { area: HOME_AREA },
+    cameraTarget: { bounds: HOME_AREA.bbox },
+  });
+});
+
+test('a position outside every area keeps the last area', async () => {
+  const { getState } = await setUpWithLastArea();
+
+  await getState().followPosition(CITY_POSITION);
+
+  expect(getState().selection.area).toEqual(CANADIAN_AREA);
+});
+
+test('centering on a position outside every area offers the nearest one', async () => {
+  const { getState } = await setUpWithLastArea();
+
+  await getState().centerOnPosition(CITY_POSITION);
+
+  expect(getState()).toMatchObject({
+    selection: { type: 'empty', nearestMatch: { area: HOME_AREA } },
+    cameraTarget: { center: [14.5, 46.05] },
+  });
+});
+
+test("suggests an area in the device's region when there is no position", async () => {
+  const { getState, services } = await setUp();
+  services.device.languageTags = ['fr-CA'];
+
+  await getState().followPosition(null);
+
+  expect(getState().selection).toEqual({ type: 'suggested', area: CANADIAN_AREA });
+});
+
+test('centering on a position in the suggested area selects it', async () => {
+  const { getState } = await setUp();
+  await getState().followPosition(null);
+
+  await getState().centerOnPosition(HOME_POSITION);
+
+  expect(getState().selection).toEqual({ type: 'selected', area: HOME_AREA });
+});
+
+test('panning to another area selects it and leaves the camera', async () => {
+  const { getState } = await setUp();
+  await getState().openArea(HOME_AREA);
+
+  await getState().browseRegion(CANADIAN_REGION);
+
+  expect(getState()).toMatchObject({
+    selection: { area: CANADIAN_AREA },
+    cameraTarget: { bounds: HOME_AREA.bbox },
+  });
+});
+
+test('panning within the selected area sends no request', async () => {
+  const { getState, server } = await setUp();
+  await getState().openArea(HOME_AREA);
+
+  await getState().browseRegion(createRegionAround(HOME_POSITION));
+
+  expect(server.requestLines).not.toContain('GET /areas');
+});
+
+test('a fix does not replace the area that the user is browsing', async () => {
+  const { getState } = await setUp();
+  await getState().openArea(CANADIAN_AREA);
+
+  await getState().followPosition(HOME_POSITION);
+
+  expect(getState().selection.area).toEqual(CANADIAN_AREA);
+});
+
+test('follows the position again after the app was in the background', async () => {
+  const { getState, services } = await setUp();
+  await getState().openArea(CANADIAN_AREA);
+  services.device.setInForeground(false);
+  services.device.setInForeground(true);
+
+  await getState().followPosition(HOME_POSITION);
+
+  expect(getState().selection.area).toEqual(HOME_AREA);
+});
+
+test('a late reply does not replace a newer selection', async () => {
+  const { getState, server } = await setUp();
+  const heldReply = server.failures.holdNextReply(/GET \/areas$/);
+  const lookup = getState().browseRegion(CANADIAN_REGION);
+  const releaseReply = await heldReply;
+
+  await getState().openArea(HOME_AREA);
+  releaseReply();
+  await lookup;
+
+  expect(getState().selection.area).toEqual(HOME_AREA);
+});
+
+test('finds a cached area at the position while offline', async () => {
+  const { getState, services } = await setUpWithLastArea();
+  services.network.setOnline(false);
+
+  await getState().followPosition(HOME_POSITION);
+
+  expect(getState().selection.area).toEqual(HOME_AREA);
+});
