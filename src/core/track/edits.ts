@@ -1,4 +1,8 @@
+import { MS_PER_MINUTE } from '@core/time/constants';
+
 import type { DayEdits, TimeRange } from './types';
+
+const MIN_TRIM_DURATION_MS = MS_PER_MINUTE;
 
 export const NO_EDITS: DayEdits = { trim: null, includedRanges: [], excludedRanges: [] };
 
@@ -22,9 +26,26 @@ export function undoTrimDay(edits: DayEdits): DayEdits {
   return { ...edits, trim: null };
 }
 
-/** Counts a drive or a lift ridden down after all. */
+/** Moves one edge of `trim`, but neither out of `bounds` nor within a minute of the other edge. */
+export function moveTrimEdge(
+  { startT, endT }: TimeRange,
+  { edge, offsetMs }: { edge: keyof TimeRange; offsetMs: number },
+  bounds: TimeRange,
+): TimeRange {
+  if (edge === 'startT') {
+    const movedT = Math.min(startT + offsetMs, endT - MIN_TRIM_DURATION_MS);
+    return { startT: Math.max(bounds.startT, movedT), endT };
+  }
+  const movedT = Math.max(endT + offsetMs, startT + MIN_TRIM_DURATION_MS);
+  return { startT, endT: Math.min(bounds.endT, movedT) };
+}
+
+/** Counts a drive or a lift ridden down after all, even if it was once excluded as a run. */
 export function includeExclusion(edits: DayEdits, exclusion: TimeRange): DayEdits {
-  return { ...edits, includedRanges: addRange(edits.includedRanges, exclusion) };
+  return {
+    ...undoExcludeRun(edits, exclusion),
+    includedRanges: addRange(edits.includedRanges, exclusion),
+  };
 }
 
 export function undoIncludeExclusion(edits: DayEdits, includedRange: TimeRange): DayEdits {

@@ -57,3 +57,16 @@ export function getDurationSecByKind(
     durationsSec[kind] += (endT - startT) / MS_PER_SECOND;
   return durationsSec;
 }
+
+/** From the start of the first interval to the end of the last one; null without intervals. */
+export function getTimeSpan(intervals: readonly TimeRange[]): TimeRange | null {
+  const [first, last] = [intervals[0], intervals.at(-1)];
+  return first && last ? { startT: first.startT, endT: last.endT } : null;
+}
+
+export function getKindAtTime(
+  intervals: readonly TrackInterval[],
+  t: number,
+): IntervalKind | 'paused' {
+  return intervals.find(({ startT, endT }) => startT <= t && t <= endT)?.kind ?? 'paused';
+}

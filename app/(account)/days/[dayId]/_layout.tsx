@@ -1,0 +1,1 @@
+export { DayLayout as default } from '@features/daySummary/openedDay/DayLayout';

@@ -1,0 +1,85 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { IntervalKind, TimeRange } from '@core/track/types';
+import { getAltitudeSeries } from '@core/track/views/timeline';
+import type { TrackView } from '@core/track/views/trackView';
+import { useFormatter } from '@features/common/useFormatter';
+import { AreaChart, type ChartScales } from '@ui/charts/AreaChart';
+import { useColors } from '@ui/theme';
+import type { ColorName } from '@ui/tokens';
+
+import { useOpenedDay } from './openedDay/openedDayContext';
+
+const CHART_HEIGHT = 88;
+
+export const INTERVAL_COLORS: Record<IntervalKind, ColorName> = {
+  run: 'track',
+  lift: 'secondary',
+  stationary: 'onInverseSecondary',
+  vehicle: 'success',
+  signalGap: 'warning',
+};
+
+function SignalGapBand({ gap, scales }: { gap: TimeRange; scales: ChartScales }): ReactNode {
+  const colors = useColors();
+  const left = scales.xScale(gap.startT);
+  const [height] = scales.yScale.range();
+  return (
+    <View
+      style={[
+        styles.gap,
+        { left, width: scales.xScale(gap.endT) - left, height },
+        {
+          backgroundColor: colors.warningContainer,
+          borderColor: colors[INTERVAL_COLORS.signalGap],
+        },
+      ]}
+    />
+  );
+}
+
+interface AltitudeChartProps {
+  view: TrackView;
+  renderOverlay: (scales: ChartScales) => ReactNode;
+}
+
+export function AltitudeChart({ view, renderOverlay }: AltitudeChartProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const formatter = useFormatter();
+  const { utcOffsetMin } = useOpenedDay().day;
+  const series = useMemo(() => {
+    const altitudeSeries = getAltitudeSeries(view);
+    const hasAltitudes = altitudeSeries.some(({ points }) => points.length > 0);
+    return altitudeSeries.map(({ kind, points, startT, endT }) => ({
+      color: colors[INTERVAL_COLORS[kind]],
+      // A level line keeps a track without altitudes scrubbable and trimmable.
+      points: hasAltitudes
+        ? points.map((point) => ({ x: point.t, y: point.altM }))
+        : [startT, endT].map((x) => ({ x, y: 0 })),
+    }));
+  }, [view, colors]);
+
+  return (
+    <AreaChart
+      label={t('day.altitudeChart')}
+      series={series}
+      height={CHART_HEIGHT}
+      formatX={(timestamp) => formatter.formatClockTime(timestamp, utcOffsetMin)}
+      renderOverlay={(scales) => (
+        <>
+          {view.intervals
+            .filter(({ kind }) => kind === 'signalGap')
+            .map((gap) => (
+              <SignalGapBand key={gap.startT} gap={gap} scales={scales} />
+            ))}
+          {renderOverlay(scales)}
+        </>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ gap: { position: 'absolute', top: 0, borderBottomWidth: 3 } });

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@features/common/appContext';
+import { ConfirmDialog } from '@features/common/dialogs/ConfirmDialog';
+import { MenuDialog } from '@features/common/dialogs/MenuDialog';
+import { navigateBack } from '@features/common/navigateBack';
+import { useExportDay } from '@features/export/useExportDay';
+import { IconButton } from '@ui/components/IconButton';
+import { Row } from '@ui/components/Layout';
+
+import { getDayTitle } from './labels';
+import { useOpenedDay } from './openedDay/openedDayContext';
+import { RenameDayDialog } from './RenameDayDialog';
+
+export function DayActions(): ReactNode {
+  const { t } = useTranslation();
+  const { daysStore } = useAccount();
+  const { day } = useOpenedDay();
+  const exportDay = useExportDay();
+  const [dialog, setDialog] = useState<'menu' | 'rename' | 'delete' | null>(null);
+  const closeDialog = (): void => setDialog(null);
+
+  async function deleteDay(): Promise<void> {
+    await daysStore.getState().deleteDay(day.id);
+    navigateBack();
+  }
+
+  return (
+    <Row gap="sm">
+      <IconButton
+        variant="map"
+        icon="share-variant-outline"
+        label={t('day.share')}
+        disabled={exportDay.isPending}
+        onPress={() => exportDay.run(day.id)}
+      />
+      <IconButton
+        variant="map"
+        icon="dots-horizontal"
+        label={t('common.more')}
+        onPress={() => setDialog('menu')}
+      />
+      {dialog === 'menu' && (
+        <MenuDialog
+          title={getDayTitle(day, t)}
+          items={[
+            { icon: 'pencil-outline', label: t('day.rename'), onPress: () => setDialog('rename') },
+            {
+              icon: 'content-cut',
+              label: t('day.trim.title'),
+              onPress: () => router.push(`/days/${day.id}/trim`),
+            },
+            {
+              icon: 'trash-can-outline',
+              label: t('day.delete'),
+              isDestructive: true,
+              onPress: () => setDialog('delete'),
+            },
+          ]}
+          onClose={closeDialog}
+        />
+      )}
+      {dialog === 'rename' && <RenameDayDialog onClose={closeDialog} />}
+      {dialog === 'delete' && (
+        <ConfirmDialog
+          isDestructive
+          title={t('day.deleteQuestion')}
+          message={t('day.deleteWarning')}
+          confirmLabel={t('common.delete')}
+          onConfirm={deleteDay}
+          onClose={closeDialog}
+        />
+      )}
+    </Row>
+  );
+}

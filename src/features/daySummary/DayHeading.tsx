@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getLocalDate } from '@core/time/localDate';
+import { useFormatter } from '@features/common/useFormatter';
+import { AppText } from '@ui/components/AppText';
+import { IconButton } from '@ui/components/IconButton';
+import { Row } from '@ui/components/Layout';
+import { spacing } from '@ui/tokens';
+
+import { BackupLabel } from './BackupStatus';
+import { getDayTitle } from './labels';
+import { useOpenedDay } from './openedDay/openedDayContext';
+import { RenameDayDialog } from './RenameDayDialog';
+
+export function DayHeading(): ReactNode {
+  const { t } = useTranslation();
+  const { day } = useOpenedDay();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const title = getDayTitle(day, t);
+  const date = useFormatter().formatDate(getLocalDate(day.startedAt, day.utcOffsetMin), 'full');
+  return (
+    <View>
+      <Row>
+        <AppText role="heading" variant="sheetTitle" numberOfLines={3} style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton
+          icon="pencil-outline"
+          color="textSecondary"
+          label={t('day.rename')}
+          onPress={() => setIsRenaming(true)}
+          style={styles.renameButton}
+        />
+      </Row>
+      <Row style={styles.details}>
+        <AppText variant="secondary" color="textSecondary">
+          {day.areaName && day.areaName !== title ? `${date} · ${day.areaName}` : date}
+        </AppText>
+        <BackupLabel />
+      </Row>
+      {isRenaming && <RenameDayDialog onClose={() => setIsRenaming(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+  renameButton: { marginVertical: -spacing.sm },
+  details: { flexWrap: 'wrap', columnGap: spacing.sm },
+});

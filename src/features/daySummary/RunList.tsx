@@ -1,0 +1,137 @@
+import { group, sum } from 'd3-array';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_RUN_DURATION_SEC, MIN_RUN_VERTICAL_M } from '@core/track/sections/descents';
+import type { Lap, Run } from '@core/track/types';
+import { getFeatureName, getFeatureTypeLabel } from '@features/common/featureLabels';
+import { useFormatter } from '@features/common/useFormatter';
+import { AppText } from '@ui/components/AppText';
+import { Button } from '@ui/components/Button';
+import { Divider } from '@ui/components/Divider';
+import { FeatureBadge } from '@ui/components/FeatureBadge';
+import { Icon } from '@ui/components/Icon';
+import { IconBadge } from '@ui/components/IconBadge';
+import { Row } from '@ui/components/Layout';
+import { ListRow } from '@ui/components/ListRow';
+import { spacing } from '@ui/tokens';
+
+import { useOpenedDay } from './openedDay/openedDayContext';
+
+/** More than a usual day has. It bounds the first render of an unusually long track. */
+const LAP_PAGE_SIZE = 30;
+
+function RunRow({ run }: { run: Run }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { day, convention } = useOpenedDay();
+  const pistes = run.pistes.map((piste) => ({ ...piste, kind: 'piste' }) as const);
+  const [firstPiste] = pistes;
+  const pisteNames = new Set(pistes.map((piste) => getFeatureName(piste, t)));
+  const details = [
+    formatter.formatClockTime(run.startT, day.utcOffsetMin),
+    formatter.formatDistance(run.distanceM).text,
+    formatter.formatSpeed(run.maxSpeedKmh).text,
+    // Without a number, the badge would show the difficulty by color alone.
+    ...(firstPiste?.ref === null ? [getFeatureTypeLabel(firstPiste, t)] : []),
+  ];
+  return (
+    <ListRow
+      title={[...pisteNames].join(' – ') || t('run.numbered', { number: run.index + 1 })}
+      subtitle={details.join(' · ')}
+      leading={
+        <Row gap="xs">
+          <AppText variant="secondaryStrong" color="textSecondary" style={styles.runNumber}>
+            {run.index + 1}
+          </AppText>
+          <FeatureBadge feature={firstPiste ?? { kind: 'piste' }} convention={convention} />
+        </Row>
+      }
+      trailing={
+        <AppText variant="bodyStrong">{formatter.formatHeight(run.verticalM).text}</AppText>
+      }
+      onPress={() => router.navigate(`/days/${day.id}/runs/${run.index}`)}
+    />
+  );
+}
+
+function LapSection({ lap, runs }: { lap: Lap; runs: readonly Run[] }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  return (
+    <View>
+      <Divider />
+      <Row accessible role="heading" gap="sm" style={styles.lapHeading}>
+        <AppText variant="label" color="textSecondary">
+          {t('day.lap', { number: lap.index + 1 })}
+        </AppText>
+        <Row fill gap="xs">
+          {lap.lift && (
+            <>
+              <Icon name="gondola" size={14} color="secondary" />
+              <AppText
+                variant="captionStrong"
+                color="secondary"
+                numberOfLines={1}
+                style={styles.liftName}
+              >
+                {getFeatureName({ ...lap.lift, kind: 'lift' }, t)}
+              </AppText>
+            </>
+          )}
+        </Row>
+        {runs.length > 1 && (
+          <AppText variant="caption" color="textSecondary">
+            {formatter.formatHeight(sum(runs, ({ verticalM }) => verticalM)).text}
+          </AppText>
+        )}
+      </Row>
+      {runs.map((run) => (
+        <RunRow key={run.index} run={run} />
+      ))}
+    </View>
+  );
+}
+
+export function RunList(): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { runs, laps } = useOpenedDay().analysis;
+  const [visibleLapCount, setVisibleLapCount] = useState(LAP_PAGE_SIZE);
+
+  if (runs.length === 0) {
+    return (
+      <ListRow
+        leading={<IconBadge icon="ski" size={56} />}
+        title={t('day.noRunsTitle')}
+        subtitle={t('day.noRuns', {
+          seconds: MIN_RUN_DURATION_SEC,
+          vertical: formatter.formatHeight(MIN_RUN_VERTICAL_M).text,
+        })}
+      />
+    );
+  }
+  const runsByLapIndex = group(runs, ({ lapIndex }) => lapIndex);
+  return (
+    <View>
+      {laps.slice(0, visibleLapCount).map((lap) => (
+        <LapSection key={lap.index} lap={lap} runs={runsByLapIndex.get(lap.index) ?? []} />
+      ))}
+      {laps.length > visibleLapCount && (
+        <Button
+          variant="outlined"
+          label={t('common.expand')}
+          onPress={() => setVisibleLapCount(visibleLapCount + LAP_PAGE_SIZE)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lapHeading: { marginTop: 10, marginBottom: -spacing.xs },
+  liftName: { flexShrink: 1 },
+  runNumber: { minWidth: 20 },
+});
