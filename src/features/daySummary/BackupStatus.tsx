@@ -1,39 +1,33 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BackupStatus } from '@core/day/types';
 import { useAccount } from '@features/common/appContext';
+import { getRefusalMessage } from '@features/common/getRefusalMessage';
 import { useAction } from '@features/common/useAction';
 import { AppText } from '@ui/components/AppText';
 import { Banner } from '@ui/components/Banner';
-import { Icon, type IconName } from '@ui/components/Icon';
+import { Icon } from '@ui/components/Icon';
 import { Row } from '@ui/components/Layout';
 
 import { useOpenedDay } from './openedDay/openedDayContext';
 
-const STATE_ICONS: Record<BackupStatus['state'], IconName> = {
-  synced: 'cloud-check-outline',
-  pending: 'cloud-upload-outline',
-  refused: 'cloud-alert-outline',
-};
-
-const REFUSAL_REASONS: Partial<Record<string, 'tooLarge' | 'invalidTrack'>> = {
-  body_too_large: 'tooLarge',
-  track_too_large: 'tooLarge',
-  invalid_track: 'invalidTrack',
-};
-
 export function BackupLabel(): ReactNode {
   const { t } = useTranslation();
   const { state } = useOpenedDay().day.backup;
-  const color = state === 'refused' ? 'warning' : 'textSecondary';
+  const isSynced = state === 'synced';
   return (
-    <Row gap="xs">
-      <Icon name={STATE_ICONS[state]} size={16} color={color} />
-      <AppText variant="secondary" color={color}>
-        {t(`day.backup.${state}`)}
-      </AppText>
-    </Row>
+    state !== 'refused' && (
+      <Row gap="xs">
+        <Icon
+          name={isSynced ? 'cloud-check-outline' : 'cloud-upload-outline'}
+          size={16}
+          color="textSecondary"
+        />
+        <AppText variant="secondary" color="textSecondary">
+          {t(isSynced ? 'day.backedUp' : 'logbook.backupPending')}
+        </AppText>
+      </Row>
+    )
   );
 }
 
@@ -45,9 +39,9 @@ export function BackupRefusal(): ReactNode {
   return (
     backup.state === 'refused' && (
       <Banner
-        tone="warning"
-        icon={retry.isPending ? 'cloud-sync-outline' : undefined}
-        message={t(`day.refusal.${REFUSAL_REASONS[backup.code] ?? 'other'}`)}
+        tone="error"
+        icon={retry.isPending ? 'cloud-sync-outline' : 'cloud-alert-outline'}
+        message={getRefusalMessage(backup.code, t)}
         action={{ label: t('common.retry'), onPress: retry.run }}
       />
     )

@@ -7,10 +7,10 @@ import { ConfirmDialog } from '@features/common/dialogs/ConfirmDialog';
 import { MenuDialog } from '@features/common/dialogs/MenuDialog';
 import { navigateBack } from '@features/common/navigateBack';
 import { useExportDay } from '@features/export/useExportDay';
+import { getDayTitle } from '@features/logbook/getDayTitle';
 import { IconButton } from '@ui/components/IconButton';
 import { Row } from '@ui/components/Layout';
 
-import { getDayTitle } from './labels';
 import { useOpenedDay } from './openedDay/openedDayContext';
 import { RenameDayDialog } from './RenameDayDialog';
 

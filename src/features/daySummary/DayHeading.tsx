@@ -2,15 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getLocalDate } from '@core/time/localDate';
+import { getStartDate } from '@core/season/seasonDays';
 import { useFormatter } from '@features/common/useFormatter';
+import { getDayTitle } from '@features/logbook/getDayTitle';
 import { AppText } from '@ui/components/AppText';
 import { IconButton } from '@ui/components/IconButton';
 import { Row } from '@ui/components/Layout';
 import { spacing } from '@ui/tokens';
 
 import { BackupLabel } from './BackupStatus';
-import { getDayTitle } from './labels';
 import { useOpenedDay } from './openedDay/openedDayContext';
 import { RenameDayDialog } from './RenameDayDialog';
 
@@ -19,7 +19,7 @@ export function DayHeading(): ReactNode {
   const { day } = useOpenedDay();
   const [isRenaming, setIsRenaming] = useState(false);
   const title = getDayTitle(day, t);
-  const date = useFormatter().formatDate(getLocalDate(day.startedAt, day.utcOffsetMin), 'full');
+  const date = useFormatter().formatDate(getStartDate(day), 'full');
   return (
     <View>
       <Row>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { MAX_TITLE_LENGTH } from '@core/day/title';
 import { useAccount } from '@features/common/appContext';
 import { TextPromptDialog } from '@features/common/dialogs/TextPromptDialog';
+import { getDayTitle } from '@features/logbook/getDayTitle';
 
-import { getDayTitle } from './labels';
 import { useOpenedDay } from './openedDay/openedDayContext';
 
 export function RenameDayDialog({ onClose }: { onClose: () => void }): ReactNode {

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_RUN_DURATION_SEC, MIN_RUN_VERTICAL_M } from '@core/track/sections/descents';
 import type { Lap, Run } from '@core/track/types';
 import { getFeatureName, getFeatureTypeLabel } from '@features/common/featureLabels';
 import { useFormatter } from '@features/common/useFormatter';
@@ -97,7 +96,6 @@ function LapSection({ lap, runs }: { lap: Lap; runs: readonly Run[] }): ReactNod
 
 export function RunList(): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const { runs, laps } = useOpenedDay().analysis;
   const [visibleLapCount, setVisibleLapCount] = useState(LAP_PAGE_SIZE);
 
@@ -106,10 +104,7 @@ export function RunList(): ReactNode {
       <ListRow
         leading={<IconBadge icon="ski" size={56} />}
         title={t('day.noRunsTitle')}
-        subtitle={t('day.noRuns', {
-          seconds: MIN_RUN_DURATION_SEC,
-          vertical: formatter.formatHeight(MIN_RUN_VERTICAL_M).text,
-        })}
+        subtitle={t('day.noRuns')}
       />
     );
   }

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Run } from '@core/track/types';
 import { Screen, ScreenScrollView } from '@features/common/Screen';
-import { getDayTitle } from '@features/daySummary/labels';
 import { useOpenedDay } from '@features/daySummary/openedDay/openedDayContext';
 import { TrackLoadState } from '@features/daySummary/openedDay/TrackLoadState';
 import { TrackScaffold } from '@features/daySummary/openedDay/TrackScaffold';
+import { getDayTitle } from '@features/logbook/getDayTitle';
 import { Button } from '@ui/components/Button';
 import { EmptyState } from '@ui/components/EmptyState';
 

@@ -3,7 +3,7 @@ import { sum } from 'd3-array';
 import { MS_PER_SECOND } from '@core/time/constants';
 
 import type { Sample } from '../samples';
-import type { IntervalKind, TrackInterval } from '../types';
+import type { IntervalKind, TimeRange, TrackInterval } from '../types';
 import type { TrackView } from './trackView';
 
 const TARGET_POINT_COUNT = 400;

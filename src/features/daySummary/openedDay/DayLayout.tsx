@@ -7,10 +7,10 @@ import type { DaySummary } from '@core/day/types';
 import { useAccount } from '@features/common/appContext';
 import { ErrorState, LoadingState } from '@features/common/LoadStates';
 import { Screen, ScreenScrollView } from '@features/common/Screen';
+import { getDayTitle } from '@features/logbook/getDayTitle';
 import { Button } from '@ui/components/Button';
 import { EmptyState } from '@ui/components/EmptyState';
 
-import { getDayTitle } from '../labels';
 import { OpenedDayProvider } from './OpenedDayProvider';
 import { useDayAnalysis } from './useDayAnalysis';
 
