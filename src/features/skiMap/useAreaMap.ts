@@ -9,19 +9,18 @@ export interface AreaMap {
   features: MapFeature[];
 }
 
-/** Loads an area from the cache, or else from the server. The data is null for a null `areaId`. */
+/** Loads an area from the cache, its offline pack or the server. The data is null for a null id. */
 export function useAreaMap(areaId: string | null): AsyncData<AreaMap | null> {
-  const { areaCatalog } = useAccount();
-  return useAsyncData(
-    useCallback(
-      async () =>
-        areaId === null
-          ? null
-          : {
-              area: await areaCatalog.getArea(areaId),
-              features: await areaCatalog.getFeatures(areaId),
-            },
-      [areaCatalog, areaId],
-    ),
-  );
+  const { areaCatalog, offlinePacksStore } = useAccount();
+  const loadAreaMap = useCallback(async () => {
+    if (areaId === null) {
+      return null;
+    }
+    const features =
+      (await areaCatalog.getCachedFeatures(areaId)) ??
+      (await offlinePacksStore.getState().readFeatures(areaId)) ??
+      (await areaCatalog.getFeatures(areaId));
+    return { area: await areaCatalog.getArea(areaId), features };
+  }, [areaCatalog, offlinePacksStore, areaId]);
+  return useAsyncData(loadAreaMap);
 }
