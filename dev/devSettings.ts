@@ -5,6 +5,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SimulatedBillingOutcome } from './standIns/billing';
 import { DEFAULT_LOCATION_SETTINGS, type LocationSettings } from './standIns/location/settings';
 
+export const HEALTH_PERMISSIONS = ['granted', 'denied', 'unavailable'] as const;
+
 /** Something that left the app through a stand-in. */
 export interface DevEvent {
   type:
@@ -22,7 +24,7 @@ export interface DevSettings extends LocationSettings {
   isAirplaneMode: boolean;
   clockOffsetMs: number;
   billingOutcome: SimulatedBillingOutcome;
-  healthPermission: 'granted' | 'denied' | 'unavailable';
+  healthPermission: (typeof HEALTH_PERMISSIONS)[number];
   events: DevEvent[];
 }
 

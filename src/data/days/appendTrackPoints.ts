@@ -1,5 +1,6 @@
 import { PointLimitError } from '@core/day/activeDay';
 import type { TrackFix } from '@core/day/types';
+import { hasAcceptableAccuracy } from '@core/track/passes/filter';
 import { MAX_POINT_COUNT, type TrackPoint } from '@core/track/types';
 import { roundTrackPoint } from '@core/trackFile/trackCodec';
 import { migrateDatabase } from '@data/database/migrate';
@@ -25,8 +26,8 @@ async function insertPoint({ executor, userId }: UserScope, point: TrackPoint): 
 }
 
 /**
- * Stores fixes in the day that is recording. Needs no session or store, so the location task can
- * call it when the system starts it without a UI. Resolves with false if no day is recording.
+ * Stores the accurate fixes in the day that is recording. Needs no session or store, so the
+ * location task can call it without a UI. Resolves with false if no day is recording.
  *
  * @throws PointLimitError
  */
@@ -48,7 +49,7 @@ export async function appendTrackPoints(
     if (pointCount >= MAX_POINT_COUNT) {
       throw new PointLimitError();
     }
-    for (const fix of fixes.slice(0, MAX_POINT_COUNT - pointCount)) {
+    for (const fix of fixes.filter(hasAcceptableAccuracy).slice(0, MAX_POINT_COUNT - pointCount)) {
       const point = roundTrackPoint({ ...fix, segmentIndex });
       pointCount += await insertPoint({ executor, userId }, point);
     }

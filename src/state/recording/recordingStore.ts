@@ -119,6 +119,8 @@ export async function loadRecordingStore(
     if (isDayRecording()) {
       store.setState({ feedMode: 'background' });
       monitor.startMonitoring();
+      // A task that Android restored in the background has no foreground service.
+      enqueueTask(restartFeed);
     } else {
       store.setState({ isInterrupted: wasRecording });
     }
