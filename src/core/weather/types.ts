@@ -33,9 +33,15 @@ export interface Forecast {
   days: ForecastDay[];
 }
 
-export type ForecastState =
+export interface AvailableForecast {
   /** `cached` is shown with its age: it is an hour old or more, or the device is offline. */
-  | { status: 'fresh' | 'cached'; forecast: Forecast; ageMs: number }
+  status: 'fresh' | 'cached';
+  forecast: Forecast;
+  ageMs: number;
+}
+
+export type ForecastState =
+  | AvailableForecast
   /** The request failed and nothing is cached. */
   | { status: 'unavailableOffline' }
   | { status: 'unavailableForArea' };

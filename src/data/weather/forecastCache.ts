@@ -23,6 +23,7 @@ export interface ForecastCache {
 
 export function createForecastCache({ api, serverClock, services }: AccountContext): ForecastCache {
   const { clock, database, network } = services;
+  const pendingRefreshes = new Map<string, Promise<ForecastState>>();
 
   function isExpired({ fetchedAt }: CacheEntry): boolean {
     // A negative age means that the clock was set back.
@@ -76,6 +77,15 @@ export function createForecastCache({ api, serverClock, services }: AccountConte
     return createState(entry);
   }
 
+  /** Concurrent callers share one request. */
+  function requestRefresh(areaId: string): Promise<ForecastState> {
+    const refresh =
+      pendingRefreshes.get(areaId) ??
+      refreshForecast(areaId).finally(() => pendingRefreshes.delete(areaId));
+    pendingRefreshes.set(areaId, refresh);
+    return refresh;
+  }
+
   return {
     async getCachedForecast(areaId) {
       const entry = await readEntry(areaId);
@@ -87,7 +97,7 @@ export function createForecastCache({ api, serverClock, services }: AccountConte
       if (entry && !isExpired(entry)) {
         return createState(entry);
       }
-      return resolveWithFallback(refreshForecast(areaId), {
+      return resolveWithFallback(requestRefresh(areaId), {
         fallback: entry ? createState(entry) : { status: 'unavailableOffline' },
         hasCachedData: entry !== null,
       });
