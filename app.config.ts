@@ -13,6 +13,26 @@ const BRAND_COLOR = '#16283A';
 // Expo evaluates this file alone, so it can import JSON but no other TypeScript module.
 const CATALOGS = { en, sl, hr, de, it, fr };
 
+/** The files offered to the app under "Open with". Only GPX has a standard type identifier. */
+const TRACK_FILE_TYPES = [
+  { name: 'GPX', extension: 'gpx', identifier: 'com.topografix.gpx', parent: 'public.xml' },
+  {
+    name: 'Slopes',
+    extension: 'slopes',
+    identifier: `${APPLICATION_ID}.slopes`,
+    parent: 'public.data',
+  },
+  {
+    name: 'Ski Tracks',
+    extension: 'skiz',
+    identifier: `${APPLICATION_ID}.skiz`,
+    parent: 'public.data',
+  },
+];
+
+/** Android reports an unknown extension as `application/octet-stream`. */
+const TRACK_MIME_TYPES = ['application/gpx+xml', 'application/gpx', 'application/octet-stream'];
+
 function getUsageDescriptions({ permissions }: typeof en): Record<string, string> {
   return {
     NSLocationWhenInUseUsageDescription: permissions.locationWhenInUse,
@@ -41,7 +61,26 @@ const config: ExpoConfig = {
   ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    infoPlist: { ...getUsageDescriptions(en), CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      ...getUsageDescriptions(en),
+      CFBundleAllowMixedLocalizations: true,
+      CFBundleDocumentTypes: TRACK_FILE_TYPES.map(({ name, identifier }) => ({
+        CFBundleTypeName: name,
+        CFBundleTypeRole: 'Viewer',
+        LSHandlerRank: 'Alternate',
+        LSItemContentTypes: [identifier],
+      })),
+      UTImportedTypeDeclarations: TRACK_FILE_TYPES.map(
+        ({ name, extension, identifier, parent }) => ({
+          UTTypeIdentifier: identifier,
+          UTTypeDescription: name,
+          UTTypeConformsTo: [parent],
+          UTTypeTagSpecification: { 'public.filename-extension': [extension] },
+        }),
+      ),
+      // iOS then sends a copy in the app's inbox, which the import deletes.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -50,6 +89,24 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    // Two filters, because a path pattern restricts every MIME type of its filter.
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: 'DEFAULT',
+        data: TRACK_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+      {
+        action: 'VIEW',
+        category: 'DEFAULT',
+        data: TRACK_FILE_TYPES.map(({ extension }) => ({
+          scheme: 'content',
+          host: '*',
+          mimeType: '*/*',
+          pathPattern: `.*\\\\.${extension}`,
+        })),
+      },
+    ],
     permissions: [
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.POST_NOTIFICATIONS',

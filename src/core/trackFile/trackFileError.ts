@@ -1,5 +1,11 @@
 export type TrackFileErrorCode =
-  'unsupported_format' | 'damaged' | 'no_times' | 'no_points' | 'too_many_points' | 'too_large';
+  | 'unsupported_format'
+  | 'damaged'
+  | 'no_times'
+  | 'no_points'
+  | 'too_many_points'
+  | 'too_large'
+  | 'unreadable';
 
 /** A file was refused. The app translates `code`; `message` is for developers. */
 export class TrackFileError extends Error {

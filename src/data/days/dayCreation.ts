@@ -5,6 +5,7 @@ import type { DayImportResult, SkiDay } from '@core/day/types';
 import { NO_EDITS } from '@core/track/edits';
 import type { TimeRange, TrackPoint } from '@core/track/types';
 import { encodeTrack } from '@core/trackFile/trackCodec';
+import { TrackFileError } from '@core/trackFile/trackFileError';
 import type { TrackFileDay } from '@core/trackFile/types';
 import type { AccountContext } from '@data/accountContext';
 import type { AreaCatalog } from '@data/areas/areaCatalog';
@@ -114,7 +115,10 @@ export async function importDay(
 ): Promise<DayImportResult> {
   const timeRange = getTimeRange(fileDay.points);
   if (timeRange === null) {
-    throw new RangeError(`pointCount=${fileDay.points.length} is below the minimum of 2`);
+    throw new TrackFileError(
+      'no_points',
+      `pointCount=${fileDay.points.length} is below the minimum of 2`,
+    );
   }
   const existingDayId = await findOverlappingDayId(getUserScope(context), timeRange);
   if (existingDayId !== null) {

@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { DayImportResult } from '@core/day/types';
+import { getLocalDate } from '@core/time/localDate';
+import { MAX_POINT_COUNT } from '@core/track/types';
+import {
+  MAX_ARCHIVE_SIZE_MB,
+  MAX_GPX_POINT_COUNT,
+  MAX_TRACK_SIZE_MB,
+} from '@core/trackFile/limits';
+import { useAccount } from '@features/common/appContext';
+import { useFormatter } from '@features/common/useFormatter';
+import type { ImportResult } from '@state/importFile';
+import { AppText } from '@ui/components/AppText';
+import { Icon, type IconName } from '@ui/components/Icon';
+import { Column } from '@ui/components/Layout';
+import { LineThumbnail } from '@ui/components/LineThumbnail';
+import { ListRow } from '@ui/components/ListRow';
+import { useColors } from '@ui/theme';
+import { radii } from '@ui/tokens';
+
+const THUMBNAIL_SIZE = 48;
+
+interface FileRowProps {
+  fileName: string;
+  message: string;
+  /** Without an icon, the row shows an error. */
+  icon?: IconName;
+}
+
+function FileRow({ fileName, message, icon }: FileRowProps): ReactNode {
+  const backgroundColor = useColors()[icon ? 'surfaceVariant' : 'errorContainer'];
+  return (
+    <ListRow
+      title={fileName}
+      subtitle={message}
+      leading={
+        <Column align="center" justify="center" style={[styles.badge, { backgroundColor }]}>
+          <Icon name={icon ?? 'file-alert-outline'} color={icon ? 'textSecondary' : 'error'} />
+        </Column>
+      }
+    />
+  );
+}
+
+function DayRow({ fileName, outcome, dayId }: DayImportResult & { fileName: string }): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatDate, formatHeight } = useFormatter();
+  const day = useStore(useAccount().daysStore, ({ days }) => days.find(({ id }) => id === dayId));
+  if (day === undefined) {
+    return <FileRow fileName={fileName} icon="delete-outline" message={t('errors.notFound')} />;
+  }
+  const isDuplicate = outcome === 'duplicate';
+  const date = formatDate(getLocalDate(day.startedAt, day.utcOffsetMin), 'dayMonthYear');
+  const details = isDuplicate
+    ? [t('import.duplicate')]
+    : [formatHeight(day.verticalM).text, t('common.runCount', { count: day.runCount })];
+  const color = isDuplicate ? colors.textSecondary : colors.track;
+
+  return (
+    <ListRow
+      title={day.title || (day.areaName ?? t('common.untitledDay'))}
+      subtitle={[date, ...details].join(' · ')}
+      leading={
+        <LineThumbnail
+          size={THUMBNAIL_SIZE}
+          lines={day.thumbnail.map((coordinates) => ({ coordinates, color }))}
+        />
+      }
+      onPress={() => router.push(`/days/${dayId}`)}
+    >
+      <AppText variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+        {fileName}
+      </AppText>
+    </ListRow>
+  );
+}
+
+export function ImportResultRow({ result }: { result: ImportResult }): ReactNode {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatter();
+  const { fileName } = result;
+
+  switch (result.outcome) {
+    case 'imported':
+    case 'duplicate':
+      return <DayRow {...result} />;
+    case 'canceled':
+      return <FileRow fileName={fileName} icon="cancel" message={t('import.canceled')} />;
+    case 'failed':
+      return <FileRow fileName={fileName} message={t(`errors.${result.cause}`)} />;
+    case 'refused': {
+      const message = t(`import.refusal.${result.code}`, {
+        dayPointCount: formatCount(MAX_POINT_COUNT).text,
+        filePointCount: formatCount(MAX_GPX_POINT_COUNT).text,
+        trackSizeMb: MAX_TRACK_SIZE_MB,
+        archiveSizeMb: MAX_ARCHIVE_SIZE_MB,
+      });
+      return <FileRow fileName={fileName} message={message} />;
+    }
+  }
+}
+
+const styles = StyleSheet.create({
+  badge: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.sm },
+});
