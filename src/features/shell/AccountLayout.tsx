@@ -8,6 +8,7 @@ import { resolveLocale } from '@core/profile/language';
 import { AccountStateContext, useAppState } from '@features/common/appContext';
 import { FormatterContext } from '@features/common/useFormatter';
 import { PendingInvitationPrompt } from '@features/friends/PendingInvitationPrompt';
+import { OpenedFilesImporter } from '@features/import/OpenedFiles';
 import type { Account } from '@state/account';
 import { useColors } from '@ui/theme';
 
@@ -43,6 +44,7 @@ function AccountNavigator({ account }: { account: Account }): ReactNode {
             </Stack.Protected>
           </Stack>
           {!needsSetup && <PendingInvitationPrompt />}
+          {!needsSetup && <OpenedFilesImporter />}
         </Portal.Host>
       </FormatterContext>
     </AccountStateContext>

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
+import { OpenedFilesProvider } from '@features/import/OpenedFiles';
 import { useColors } from '@ui/theme';
 import { UiProvider } from '@ui/UiProvider';
 
@@ -13,17 +14,22 @@ export function RootLayout(): ReactNode {
   return (
     <UiProvider>
       <StatusBar style="auto" />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      >
-        <Stack.Protected guard={isSignedIn}>
-          <Stack.Screen name="(account)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn}>
-          <Stack.Screen name="sign-in" />
-          <Stack.Screen name="auth/callback" options={{ animation: 'none' }} />
-        </Stack.Protected>
-      </Stack>
+      <OpenedFilesProvider>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            contentStyle: { backgroundColor: colors.background },
+          }}
+        >
+          <Stack.Protected guard={isSignedIn}>
+            <Stack.Screen name="(account)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isSignedIn}>
+            <Stack.Screen name="sign-in" />
+            <Stack.Screen name="auth/callback" options={{ animation: 'none' }} />
+          </Stack.Protected>
+        </Stack>
+      </OpenedFilesProvider>
     </UiProvider>
   );
 }
