@@ -1,0 +1,1 @@
+export { AddOfflineMapScreen as default } from '@features/offlineMaps/AddOfflineMapScreen';
