@@ -52,6 +52,7 @@ export default function PreviewMapView(
       attributionControl: false,
       dragRotate: false,
       fadeDuration: 0,
+      locale: { 'Map.Title': '', 'Marker.Title': '' },
       transformRequest: (url) => ({
         url: url.startsWith('http') && !network.isOnline() ? 'offline://' : url,
       }),

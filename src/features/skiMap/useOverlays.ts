@@ -73,7 +73,6 @@ export function useOverlays({
   return [
     { id: 'bands', data: bandData, layers: BAND_LAYERS },
     { id: 'areaLines', data: lineData, layers: AREA_LINE_LAYERS },
-    { id: 'lineLabels', data: labelData, layers: LINE_LABEL_LAYERS },
     { id: 'tracks', data: trackData, layers: TRACK_LAYERS, sourceOptions: TRACK_OPTIONS },
     {
       id: 'openTracks',
@@ -81,6 +80,7 @@ export function useOverlays({
       layers: OPEN_TRACK_LAYERS,
       sourceOptions: TRACK_OPTIONS,
     },
+    { id: 'lineLabels', data: labelData, layers: LINE_LABEL_LAYERS },
     {
       id: 'pointsOfInterest',
       data: pointData,
