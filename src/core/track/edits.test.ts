@@ -11,6 +11,7 @@ import { analyzeTrack } from './analyzeTrack';
 import {
   excludeRun,
   includeExclusion,
+  moveTrimEdge,
   NO_EDITS,
   trimDay,
   undoExcludeRun,
@@ -44,6 +45,21 @@ test('a trim can be undone', () => {
   expect(undoTrimDay(trimDay(NO_EDITS, FIRST_100_SEC))).toEqual(NO_EDITS);
 });
 
+test.each([
+  ['by its offset', 'startT', 30, 130],
+  ['no earlier than the recording starts', 'startT', -999, 0],
+  ['no later than the recording ends', 'endT', 999, 600],
+  ['no later than a minute before the end', 'startT', 999, 440],
+  ['no earlier than a minute after the start', 'endT', -999, 160],
+] as const)('a trim edge moves %s', (_, edge, offsetSec, expectedSec) => {
+  const trim = { startT: getTrackTime(100), endT: getTrackTime(500) };
+  const bounds = { startT: getTrackTime(0), endT: getTrackTime(600) };
+
+  const movedTrim = moveTrimEdge(trim, { edge, offsetMs: offsetSec * 1000 }, bounds);
+
+  expect(movedTrim).toEqual({ ...trim, [edge]: getTrackTime(expectedSec) });
+});
+
 describe('an excluded run', () => {
   const edits = UNEDITED.runs.slice(0, 1).reduce(excludeRun, NO_EDITS);
 
@@ -70,6 +86,14 @@ describe('an included exclusion', () => {
 
   test('counts as a run', () => {
     expect(analyzeTrack(POINTS, { edits })).toMatchObject({ runCount: 3, exclusions: [] });
+  });
+
+  test('counts although it was once excluded as a run', () => {
+    const staleEdits = UNEDITED.exclusions.reduce(excludeRun, NO_EDITS);
+
+    const updatedEdits = UNEDITED.exclusions.reduce(includeExclusion, staleEdits);
+
+    expect(analyzeTrack(POINTS, { edits: updatedEdits }).runCount).toBe(3);
   });
 
   test('can be undone', () => {

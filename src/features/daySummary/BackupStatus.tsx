@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '@features/common/appContext';
 import { getRefusalMessage } from '@features/common/getRefusalMessage';
 import { useAction } from '@features/common/useAction';
+import { useSyncDays } from '@features/logbook/useSyncDays';
 import { AppText } from '@ui/components/AppText';
 import { Banner } from '@ui/components/Banner';
 import { Icon } from '@ui/components/Icon';
@@ -33,9 +33,8 @@ export function BackupLabel(): ReactNode {
 
 export function BackupRefusal(): ReactNode {
   const { t } = useTranslation();
-  const { syncStore } = useAccount();
   const { backup } = useOpenedDay().day;
-  const retry = useAction(() => syncStore.getState().syncNow());
+  const retry = useAction(useSyncDays());
   return (
     backup.state === 'refused' && (
       <Banner

@@ -7,6 +7,7 @@ import type { DaySummary } from '@core/day/types';
 import { useAccount } from '@features/common/appContext';
 import { ErrorState, LoadingState } from '@features/common/LoadStates';
 import { Screen, ScreenScrollView } from '@features/common/Screen';
+import { DownloadGuard } from '@features/logbook/DownloadGuard';
 import { getDayTitle } from '@features/logbook/getDayTitle';
 import { Button } from '@ui/components/Button';
 import { EmptyState } from '@ui/components/EmptyState';
@@ -21,15 +22,17 @@ function DeletedDayScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('common.untitledDay')}>
-      <ScreenScrollView>
-        <EmptyState
-          icon="calendar-remove-outline"
-          title={t('day.deletedTitle')}
-          message={t('day.deleted')}
-        >
-          <Button label={t('day.openLogbook')} onPress={() => router.dismissTo('/logbook')} />
-        </EmptyState>
-      </ScreenScrollView>
+      <DownloadGuard>
+        <ScreenScrollView>
+          <EmptyState
+            icon="calendar-remove-outline"
+            title={t('day.deletedTitle')}
+            message={t('day.deleted')}
+          >
+            <Button label={t('day.openLogbook')} onPress={() => router.dismissTo('/logbook')} />
+          </EmptyState>
+        </ScreenScrollView>
+      </DownloadGuard>
     </Screen>
   );
 }

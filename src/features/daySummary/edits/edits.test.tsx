@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+
+import { NO_EDITS, trimDay } from '@core/track/edits';
+import {
+  buildDescent,
+  buildDrive,
+  buildPause,
+  buildStop,
+  buildTrack,
+  getTrackTime,
+} from '@test/factories/tracks';
+import { adjustControl, pressButton, setUpDay, TWO_RUN_LEGS } from '@test/renderDay';
+
+const buildTrim = (startSec: number, endSec: number) =>
+  trimDay(NO_EDITS, { startT: getTrackTime(startSec), endT: getTrackTime(endSec) });
+
+describe('a drive', () => {
+  beforeEach(async () => {
+    const points = buildTrack([...TWO_RUN_LEGS, buildStop(), buildDrive()]);
+    const { renderDay } = await setUpDay({ points });
+    await renderDay();
+  });
+
+  test('is listed as not counted', () => {
+    expect(screen.getByText('Not counted: 1 drive')).toBeOnTheScreen();
+  });
+
+  test('has its reason under Review', async () => {
+    await pressButton('Review');
+
+    expect(screen.getByText(/too fast for skis/)).toBeOnTheScreen();
+  });
+
+  test('can be counted after all', async () => {
+    await pressButton('Review');
+    await pressButton('Count it');
+    await pressButton('Done');
+
+    expect(screen.getByLabelText('Runs: 3')).toBeOnTheScreen();
+  });
+
+  test('is not counted again after Undo', async () => {
+    await pressButton('Review');
+    await pressButton('Count it');
+
+    await pressButton('Undo');
+    await pressButton('Done');
+
+    expect(screen.getByLabelText('Runs: 2')).toBeOnTheScreen();
+  });
+});
+
+describe('a trim', () => {
+  test('of the end updates the totals on other devices', async () => {
+    const { otherDevice, renderDay } = await setUpDay();
+    await renderDay('/trim');
+
+    adjustControl('End', -1);
+    await pressButton('Save');
+
+    expect(otherDevice.daysStore.getState().days).toMatchObject([{ runCount: 1 }]);
+  });
+
+  test('moves by a minute with each step button', async () => {
+    const { renderDay } = await setUpDay();
+    await renderDay('/trim');
+
+    await pressButton('Start a minute later');
+
+    expect(screen.getByLabelText('Start: 10:01')).toBeOnTheScreen();
+  });
+
+  test('can be widened beyond the saved range', async () => {
+    const { renderDay } = await setUpDay({ edits: buildTrim(10, 200) });
+    await renderDay('/trim');
+
+    adjustControl('End', 1);
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Runs: 2')).toBeOnTheScreen();
+  });
+
+  test('is removed by saving the whole recording', async () => {
+    const { renderDay } = await setUpDay({ edits: buildTrim(10, 200) });
+    await renderDay('/trim');
+
+    await pressButton('Count the whole recording');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Runs: 2')).toBeOnTheScreen();
+    expect(screen.queryByText(/Not counted/)).not.toBeOnTheScreen();
+  });
+
+  test('that holds no points can be undone', async () => {
+    const points = buildTrack([buildDescent(), buildPause(buildStop()), buildDescent()]);
+    const { renderDay } = await setUpDay({ points, edits: buildTrim(170, 240) });
+    await renderDay();
+
+    await pressButton('Review');
+    await pressButton('Undo');
+    await pressButton('Done');
+
+    expect(screen.getByLabelText('Runs: 2')).toBeOnTheScreen();
+  });
+
+  test('is possible on a track without altitudes', async () => {
+    const points = buildTrack(TWO_RUN_LEGS).map((point) => ({ ...point, altM: null }));
+    const { renderDay } = await setUpDay({ points });
+    await renderDay('/trim');
+
+    adjustControl('Start', 1);
+
+    expect(screen.getByLabelText('Start: 10:05')).toBeOnTheScreen();
+  });
+});
