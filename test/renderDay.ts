@@ -49,7 +49,10 @@ export async function setUpDay({
   async function renderDay(subpath = '') {
     await renderApp(`/days/${dayId}${subpath}`, { ...createTestPhone(), server, user, services });
     await advanceTime(0);
-    await advanceTime(0);
+    // A chart draws its cursor and handles only once it has a width.
+    for (const chart of screen.queryAllByRole('img', { name: / over the / })) {
+      fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 358, height: 106 } } });
+    }
   }
   return { server, services, otherDevice, dayId, renderDay };
 }
@@ -73,6 +76,9 @@ export function adjustControl(name: string, stepCount: number) {
 }
 
 export function getOverlayData(overlayId: string) {
-  const { overlays }: Partial<MapViewProps> = screen.UNSAFE_getByType(FakeMapView).props;
-  return overlays?.find(({ id }) => id === overlayId)?.data;
+  // The Map tab stays mounted behind the day.
+  const mapProps: Partial<MapViewProps> | undefined = screen
+    .UNSAFE_getAllByType(FakeMapView)
+    .at(-1)?.props;
+  return mapProps?.overlays?.find(({ id }) => id === overlayId)?.data;
 }

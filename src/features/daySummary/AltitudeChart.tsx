@@ -8,19 +8,21 @@ import type { TrackView } from '@core/track/views/trackView';
 import { useFormatter } from '@features/common/useFormatter';
 import { AreaChart, type ChartScales } from '@ui/charts/AreaChart';
 import { useColors } from '@ui/theme';
-import type { ColorName } from '@ui/tokens';
+import { mapColors, type Colors } from '@ui/tokens';
 
 import { useOpenedDay } from './openedDay/openedDayContext';
 
 const CHART_HEIGHT = 88;
 
-export const INTERVAL_COLORS: Record<IntervalKind, ColorName> = {
-  run: 'track',
-  lift: 'secondary',
-  stationary: 'onInverseSecondary',
-  vehicle: 'success',
-  signalGap: 'warning',
-};
+export function getIntervalColors(colors: Colors): Record<IntervalKind, string> {
+  return {
+    run: colors.track,
+    lift: colors.secondary,
+    stationary: mapColors.inactiveTrack,
+    vehicle: colors.textPrimary,
+    signalGap: colors.warning,
+  };
+}
 
 function SignalGapBand({ gap, scales }: { gap: TimeRange; scales: ChartScales }): ReactNode {
   const colors = useColors();
@@ -33,7 +35,7 @@ function SignalGapBand({ gap, scales }: { gap: TimeRange; scales: ChartScales })
         { left, width: scales.xScale(gap.endT) - left, height },
         {
           backgroundColor: colors.warningContainer,
-          borderColor: colors[INTERVAL_COLORS.signalGap],
+          borderColor: getIntervalColors(colors).signalGap,
         },
       ]}
     />
@@ -54,7 +56,7 @@ export function AltitudeChart({ view, renderOverlay }: AltitudeChartProps): Reac
     const altitudeSeries = getAltitudeSeries(view);
     const hasAltitudes = altitudeSeries.some(({ points }) => points.length > 0);
     return altitudeSeries.map(({ kind, points, startT, endT }) => ({
-      color: colors[INTERVAL_COLORS[kind]],
+      color: getIntervalColors(colors)[kind],
       // A level line keeps a track without altitudes scrubbable and trimmable.
       points: hasAltitudes
         ? points.map((point) => ({ x: point.t, y: point.altM }))

@@ -16,7 +16,7 @@ import { Column, Row } from '@ui/components/Layout';
 import { useColors } from '@ui/theme';
 import { radii, spacing } from '@ui/tokens';
 
-import { AltitudeChart, INTERVAL_COLORS } from './AltitudeChart';
+import { AltitudeChart, getIntervalColors } from './AltitudeChart';
 import type { CursorStore } from './openedDay/cursorStore';
 import { useOpenedDay } from './openedDay/openedDayContext';
 import { TrackLoadState } from './openedDay/TrackLoadState';
@@ -59,14 +59,14 @@ function AltitudeCursor({ view, scales, cursorStore }: AltitudeCursorProps): Rea
 
 function DurationLegend({ intervals }: { intervals: readonly TrackInterval[] }): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
+  const intervalColors = getIntervalColors(useColors());
   const formatter = useFormatter();
   const durationsSec = getDurationSecByKind(intervals);
   return (
     <Row style={styles.legend}>
       {LEGEND_KINDS.filter((kind) => durationsSec[kind] > 0).map((kind) => (
         <Row key={kind} gap="xs">
-          <View style={[styles.swatch, { backgroundColor: colors[INTERVAL_COLORS[kind]] }]} />
+          <View style={[styles.swatch, { backgroundColor: intervalColors[kind] }]} />
           <AppText variant="caption" color="textSecondary">
             {t(`day.interval.${kind}`)}{' '}
             <AppText variant="captionStrong">

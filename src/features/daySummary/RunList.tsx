@@ -28,7 +28,9 @@ function RunRow({ run }: { run: Run }): ReactNode {
   const { day, convention } = useOpenedDay();
   const pistes = run.pistes.map((piste) => ({ ...piste, kind: 'piste' }) as const);
   const [firstPiste] = pistes;
-  const pisteNames = new Set(pistes.map((piste) => getFeatureName(piste, t)));
+  const firstAndLastNames = new Set(
+    [...pistes.slice(0, 1), ...pistes.slice(-1)].map((piste) => getFeatureName(piste, t)),
+  );
   const details = [
     formatter.formatClockTime(run.startT, day.utcOffsetMin),
     formatter.formatDistance(run.distanceM).text,
@@ -38,7 +40,7 @@ function RunRow({ run }: { run: Run }): ReactNode {
   ];
   return (
     <ListRow
-      title={[...pisteNames].join(' – ') || t('run.numbered', { number: run.index + 1 })}
+      title={[...firstAndLastNames].join(' – ') || t('run.numbered', { number: run.index + 1 })}
       subtitle={details.join(' · ')}
       leading={
         <Row gap="xs">

@@ -1,6 +1,7 @@
 import { router, Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import type { DaySummary } from '@core/day/types';
@@ -44,7 +45,10 @@ function DayNavigator({ day }: { day: DaySummary }): ReactNode {
     return (
       <OpenedDayProvider day={day} analysis={analysis.data}>
         <Stack.Screen options={SCREEN_OPTIONS} />
-        <Stack screenOptions={SCREEN_OPTIONS} />
+        {/* Dialogs render in the nearest host, and some of them read the opened day. */}
+        <Portal.Host>
+          <Stack screenOptions={SCREEN_OPTIONS} />
+        </Portal.Host>
       </OpenedDayProvider>
     );
   }
