@@ -74,6 +74,7 @@ export function MapScaffold({
       <FocusedStatusBar style="dark" />
       <SkiMap {...map} padding={padding} />
       <Animated.View
+        pointerEvents="box-none"
         style={[styles.controls, { paddingTop: insets.top + spacing.sm }, controlsStyle]}
       >
         <Row gap="sm" align="flex-start" justify="space-between" style={styles.controlRow}>
@@ -104,7 +105,7 @@ export function MapScaffold({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: mapColors.background },
-  controls: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  controls: { position: 'absolute', top: 0, left: 0, right: 0 },
   controlRow: { paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
   bottomRow: { position: 'absolute', left: 0, right: 0, bottom: spacing.sm },
 });
