@@ -63,13 +63,13 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { padding: spacing.xs, borderRadius: radii.lg },
+  group: { flexWrap: 'wrap', padding: spacing.xs, borderRadius: radii.lg },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
     minHeight: touchTargets.standard - 2 * spacing.xs,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.lg - spacing.xs,
   },
 });
