@@ -52,7 +52,7 @@ function LoadErrorBanner({ error, onRetry }: { error: unknown; onRetry: () => vo
 /** Side by side where both labels fit on one line, else stacked. */
 function AreaActions({ area }: { area: SkiArea }): ReactNode {
   return (
-    <Row gap="sm" style={styles.actions}>
+    <Row gap="sm" align="stretch" style={styles.actions}>
       <View style={styles.action}>
         <PlanRouteButton area={area} />
       </View>

@@ -38,7 +38,7 @@ describe('area sheet', () => {
   test('opens the nearest area', async () => {
     await renderApp('/', createPhone({ position: CITY_POSITION }));
 
-    await userEvent.press(await screen.findByRole('button', { name: /Test Mountain.*50.0 km/ }));
+    await userEvent.press(await screen.findByRole('button', { name: /Test Mountain.*50\.0\skm/ }));
 
     expect(await screen.findByTestId('feature-piste-1')).toBeOnTheScreen();
   });
