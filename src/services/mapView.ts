@@ -80,5 +80,7 @@ export interface MapViewProps {
   /** The camera moves whenever this object changes. */
   camera: MapCamera | null;
   onPress: (event: MapPressEvent) => void;
+  /** The user began to pan or zoom. */
+  onGestureStart?: () => void;
   onViewportChange?: (viewport: MapViewport) => void;
 }

@@ -70,6 +70,10 @@ export default function PreviewMapView(
       );
       getProps().onPress({ coordinate: lngLat.toArray(), zoom: newMap.getZoom(), features });
     });
+    // Not `movestart`: a camera move resets the drag handler before that fires.
+    for (const type of ['mousedown', 'touchstart', 'wheel'] as const) {
+      newMap.on(type, () => getProps().onGestureStart?.());
+    }
     newMap.on('moveend', ({ originalEvent }) => {
       const [[west, south], [east, north]] = newMap.getBounds().toArray();
       getProps().onViewportChange?.({

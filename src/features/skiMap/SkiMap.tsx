@@ -32,6 +32,7 @@ export interface SkiMapProps extends MapContent {
   padding: MapCamera['padding'] | null;
   markers?: readonly MapMarker[];
   onPress?: (feature: MapFeature | null, position: LatLon) => void;
+  onGestureStart?: () => void;
   onViewportChange?: (viewport: MapViewport) => void;
 }
 
@@ -40,6 +41,7 @@ export function SkiMap({
   padding,
   markers = [],
   onPress,
+  onGestureStart,
   onViewportChange,
   ...content
 }: SkiMapProps): ReactNode {
@@ -66,6 +68,7 @@ export function SkiMap({
       pressableLayerIds={PRESSABLE_LAYER_IDS}
       camera={camera}
       onPress={handlePress}
+      onGestureStart={onGestureStart}
       onViewportChange={(viewport) => {
         trackViewport(viewport);
         onViewportChange?.(viewport);

@@ -93,6 +93,7 @@ export function NativeMapView(props: MapViewProps): ReactNode {
     pressableLayerIds,
     camera,
     onPress,
+    onGestureStart,
     onViewportChange,
   } = props;
   const mapRef = useRef<MapRef>(null);
@@ -140,6 +141,7 @@ export function NativeMapView(props: MapViewProps): ReactNode {
       touchRotate={false}
       onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
       onPress={(event) => void handlePress(event.nativeEvent)}
+      onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onGestureStart?.()}
       onRegionDidChange={({ nativeEvent: { center, zoom, bounds, userInteraction } }) =>
         onViewportChange?.({ center, zoom, bounds, isUserInteraction: userInteraction })
       }
