@@ -5,17 +5,19 @@ import { FIX_INTERVAL_MS } from '@core/recording/sampling';
 import type { Clock } from '@services/clock';
 import type { Unsubscribe } from '@services/subscription';
 
-import type { DevSettingsStore } from '../../devSettings';
+import type { DevSettings } from '../../devSettings';
 
 /** At the highest speed a tick covers 30 s, which is within the app's timeout for fixes. */
 const TICK_INTERVAL_MS = 250;
 
 const timeBisector = bisector((fix: TrackFix) => fix.t);
 
+export type ReplaySettings = Pick<DevSettings, 'clockOffsetMs' | 'replaySpeed' | 'replayProgress'>;
+
 interface ReplayOptions {
   /** Includes `clockOffsetMs`. */
-  clock: Clock;
-  devSettings: DevSettingsStore;
+  clock: Pick<Clock, 'getTime'>;
+  devSettings: { getState(): ReplaySettings; setState(changes: Partial<ReplaySettings>): void };
   onFixes(fixes: TrackFix[]): Promise<void>;
 }
 

@@ -6,6 +6,7 @@ import { navigateBack } from '@features/common/navigateBack';
 import { EmergencyButton } from '@features/emergency/EmergencyButton';
 import { useFollowedRouteBands } from '@features/planner/useFollowedRouteBands';
 import { MapScaffold } from '@features/skiMap/MapScaffold';
+import type { AreaMap } from '@features/skiMap/useAreaMap';
 import { IconButton } from '@ui/components/IconButton';
 import { Row } from '@ui/components/Layout';
 
@@ -15,24 +16,26 @@ import { useFollowCamera } from './useFollowCamera';
 import { useRecordingStore } from './useRecordingStore';
 
 interface RecordingMapProps {
+  areaMap: AreaMap | null;
   isRecording: boolean;
   /** The content of the sheet. */
   children: ReactNode;
 }
 
-export function RecordingMap({ isRecording, children }: RecordingMapProps): ReactNode {
+export function RecordingMap({ areaMap, isRecording, children }: RecordingMapProps): ReactNode {
   const { t } = useTranslation();
-  const { snapshot, areaMap } = useStore(useRecordingStore().liveTrackStore);
+  const { snapshot } = useStore(useRecordingStore().liveTrackStore);
   const { finalLines, openLines, position: trackEnd = null } = snapshot ?? {};
   const currentPosition = useCurrentPosition().position;
   const position = isRecording ? (trackEnd ?? currentPosition) : (currentPosition ?? trackEnd);
-  const camera = useFollowCamera(position);
+  const camera = useFollowCamera(position, areaMap?.area.bbox);
   const bands = useFollowedRouteBands();
   const trackLines = useMemo(() => convertToMapLines(finalLines), [finalLines]);
   const openTrackLines = useMemo(() => convertToMapLines(openLines), [openLines]);
 
   return (
     <MapScaffold
+      // Like a tab bar, the controls below the sheet cover the safe area.
       isTab
       map={{
         ...areaMap,
@@ -41,7 +44,7 @@ export function RecordingMap({ isRecording, children }: RecordingMapProps): Reac
         trackLines,
         openTrackLines,
         cameraTarget: camera.cameraTarget,
-        onViewportChange: camera.handleViewportChange,
+        onGestureStart: camera.stopFollowing,
       }}
       topControls={
         <>
@@ -59,7 +62,7 @@ export function RecordingMap({ isRecording, children }: RecordingMapProps): Reac
               label={t('recording.recenter')}
               variant="map"
               size="glove"
-              onPress={camera.resumeFollowing}
+              onPress={camera.startFollowing}
             />
           </Row>
         </>

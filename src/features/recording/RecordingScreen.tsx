@@ -8,6 +8,7 @@ import { useAccount } from '@features/common/appContext';
 import { LoadingState } from '@features/common/LoadStates';
 import { useIsVisible } from '@features/common/useIsVisible';
 import { FollowedRouteRow } from '@features/planner/FollowedRouteRow';
+import { useAreaMap, type AreaMap } from '@features/skiMap/useAreaMap';
 import { Column } from '@ui/components/Layout';
 
 import { LastRunCard } from './LastRunCard';
@@ -22,9 +23,17 @@ import { useStopRecording } from './useStopRecording';
 
 const SKELETON_BLOCK_HEIGHTS = [78, 60, 64];
 
+/** The area of the Map tab is shown until a fix places the skier in one. */
+function useRecordingAreaMap(): AreaMap | null {
+  const liveAreaMap = useStore(useRecordingStore().liveTrackStore, (state) => state.areaMap);
+  const selectedArea = useStore(useAccount().selectedAreaStore, (state) => state.selection.area);
+  const fallbackAreaId = liveAreaMap === null && selectedArea ? selectedArea.id : null;
+  return useAreaMap(fallbackAreaId).data ?? liveAreaMap;
+}
+
 function LiveSummary(): ReactNode {
   const { feedStatusStore, liveTrackStore } = useRecordingStore();
-  const { snapshot, areaMap } = useStore(liveTrackStore);
+  const { snapshot } = useStore(liveTrackStore);
   const hasUsableFix = useStore(
     feedStatusStore,
     ({ currentFix }) => currentFix !== null && hasAcceptableAccuracy(currentFix),
@@ -37,7 +46,6 @@ function LiveSummary(): ReactNode {
     <>
       <LiveFigures totals={totals} speedKmh={hasUsableFix && position ? position.speedKmh : 0} />
       <LastRunCard lastRun={lastRun} sparkline={sparkline} />
-      <FollowedRouteRow areaId={areaMap?.area.id ?? null} />
     </>
   );
 }
@@ -45,6 +53,7 @@ function LiveSummary(): ReactNode {
 function ActiveDayView({ day }: { day: ActiveDay }): ReactNode {
   const { liveTrackStore } = useRecordingStore();
   const isVisible = useIsVisible();
+  const areaMap = useRecordingAreaMap();
   const problem = useRecordingProblem();
   const stopAction = useStopRecording();
   const isRecording = day.state === 'recording';
@@ -57,10 +66,11 @@ function ActiveDayView({ day }: { day: ActiveDay }): ReactNode {
 
   return (
     <Column fill>
-      <RecordingMap isRecording={isRecording}>
+      <RecordingMap areaMap={areaMap} isRecording={isRecording}>
         <StatusRow day={day} />
         {problem && <ProblemBanner problem={problem} onFinish={stopAction.run} />}
         <LiveSummary />
+        <FollowedRouteRow areaId={areaMap?.area.id ?? null} />
       </RecordingMap>
       <RecordingControls isRecording={isRecording} stopAction={stopAction} />
     </Column>

@@ -1,33 +1,35 @@
 import { useMemo, useState } from 'react';
 
 import { toCoordinate } from '@core/geo/distance';
-import type { LatLon } from '@core/geo/types';
-import type { CameraTarget, MapViewport } from '@services/mapView';
+import type { BoundingBox, LatLon } from '@core/geo/types';
+import type { CameraTarget } from '@services/mapView';
 
-const FOLLOW_ZOOM = 13.5;
+const FOLLOW_ZOOM = 13;
 
 interface FollowCamera {
   cameraTarget: CameraTarget | null;
   isFollowing: boolean;
-  resumeFollowing: () => void;
-  handleViewportChange: (viewport: MapViewport) => void;
+  startFollowing: () => void;
+  stopFollowing: () => void;
 }
 
-/** Keeps `position` centered until the user moves the map. */
-export function useFollowCamera(position: LatLon | null): FollowCamera {
+/** Keeps `position` centered. Shows `fallbackBounds` while the position is unknown. */
+export function useFollowCamera(
+  position: LatLon | null,
+  fallbackBounds?: BoundingBox,
+): FollowCamera {
   const [isFollowing, setIsFollowing] = useState(true);
-  const cameraTarget = useMemo(
-    () => (isFollowing && position ? { center: toCoordinate(position), zoom: FOLLOW_ZOOM } : null),
-    [isFollowing, position],
-  );
+  // Depends on `isFollowing`, because only a new object moves the camera back after a gesture.
+  const cameraTarget = useMemo(() => {
+    if (isFollowing && position) {
+      return { center: toCoordinate(position), zoom: FOLLOW_ZOOM };
+    }
+    return isFollowing && fallbackBounds ? { bounds: fallbackBounds } : null;
+  }, [isFollowing, position, fallbackBounds]);
   return {
     cameraTarget,
     isFollowing,
-    resumeFollowing: () => setIsFollowing(true),
-    handleViewportChange({ isUserInteraction }) {
-      if (isUserInteraction) {
-        setIsFollowing(false);
-      }
-    },
+    startFollowing: () => setIsFollowing(true),
+    stopFollowing: () => setIsFollowing(false),
   };
 }
