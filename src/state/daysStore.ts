@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { normalizeTitle } from '@core/day/title';
 import type { DayImportResult, DaySummary, SkiDay } from '@core/day/types';
+import type { Coordinate } from '@core/geo/types';
 import { findRunRecords, type RunRecord } from '@core/season/records';
 import type { DayEdits, PisteLabel, TrackPoint } from '@core/track/types';
 import type { TrackFileDay } from '@core/trackFile/types';
@@ -16,6 +17,7 @@ import {
   listDaySummaries,
   listPisteLabels,
   readDay,
+  readThumbnail,
   updateDay,
 } from '@data/days/dayRepository';
 import {
@@ -39,6 +41,7 @@ export interface DaysState {
   listPisteLabels(dayIds: readonly string[]): Promise<PisteLabel[]>;
   /** Null for a deleted day. */
   readDay(dayId: string): Promise<SkiDay | null>;
+  readThumbnail(dayId: string): Promise<Coordinate[][]>;
   /** Rejects with a request error if the track is not on this device and cannot be downloaded. */
   loadPoints(dayId: string): Promise<readonly TrackPoint[]>;
   renameDay(dayId: string, title: string): Promise<void>;
@@ -77,6 +80,7 @@ export async function loadDaysStore(
     readRunRecords: async () => findRunRecords(await listBestRuns(readScope)),
     listPisteLabels: (dayIds) => listPisteLabels(readScope, dayIds),
     readDay: (dayId) => readDay(readScope, dayId),
+    readThumbnail: (dayId) => readThumbnail(readScope, dayId),
     loadPoints,
 
     async renameDay(dayId, title) {

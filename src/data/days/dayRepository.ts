@@ -1,5 +1,6 @@
 import { summarizeDay } from '@core/day/summary';
 import type { DaySummary, SkiDay } from '@core/day/types';
+import type { Coordinate } from '@core/geo/types';
 import { getDistinctPisteLabels } from '@core/season/pisteProgress';
 import { findBestRuns, type RunRecord } from '@core/season/records';
 import type { PisteLabel, TimeRange } from '@core/track/types';
@@ -25,23 +26,26 @@ export async function listDaySummaries(
   }));
 }
 
-/** The best run of every day by each metric. */
-export async function listBestRuns(scope: UserScope): Promise<RunRecord[]> {
+/** Concatenates the JSON arrays in `column`. Without `ids`, reads every day. */
+async function selectJsonArrays<Item>(
+  scope: UserScope,
+  column: string,
+  ids?: readonly string[],
+): Promise<Item[]> {
   const rows = await selectRows<{ json: string }>(scope, 'days', {
-    columns: 'best_runs_json AS json',
+    columns: `${column} AS json`,
+    ids,
   });
   return rows.flatMap(({ json }) => JSON.parse(json));
 }
 
-export async function listPisteLabels(
-  scope: UserScope,
-  ids: readonly string[],
-): Promise<PisteLabel[]> {
-  const rows = await selectRows<{ json: string }>(scope, 'days', {
-    columns: 'piste_labels_json AS json',
-    ids,
-  });
-  return rows.flatMap(({ json }) => JSON.parse(json));
+/** The best run of every day by each metric. */
+export function listBestRuns(scope: UserScope): Promise<RunRecord[]> {
+  return selectJsonArrays(scope, 'best_runs_json');
+}
+
+export function listPisteLabels(scope: UserScope, ids: readonly string[]): Promise<PisteLabel[]> {
+  return selectJsonArrays(scope, 'piste_labels_json', ids);
 }
 
 /** Whether this device has reached the end of the server's change feed. */
@@ -59,6 +63,11 @@ export async function readDay({ executor, userId }: UserScope, id: string): Prom
     [userId, id],
   );
   return row ? JSON.parse(row.dayJson) : null;
+}
+
+/** Empty for a deleted day. */
+export function readThumbnail(scope: UserScope, id: string): Promise<Coordinate[][]> {
+  return selectJsonArrays(scope, "json_extract(day_json, '$.analysis.thumbnail')", [id]);
 }
 
 export async function findOverlappingDayId(

@@ -5,24 +5,17 @@ import { View } from 'react-native';
 
 import type { DaySummary } from '@core/day/types';
 import { getStartDate } from '@core/season/seasonDays';
+import { getRefusalMessage } from '@features/common/getRefusalMessage';
 import { useFormatter } from '@features/common/useFormatter';
 import { AppText } from '@ui/components/AppText';
 import { Icon } from '@ui/components/Icon';
-import { LineThumbnail } from '@ui/components/LineThumbnail';
 import { ListRow } from '@ui/components/ListRow';
-import { useColors } from '@ui/theme';
 
+import { DayThumbnail } from './DayThumbnail';
 import { getDayTitle } from './getDayTitle';
-
-const REFUSAL_REASONS: Partial<Record<string, 'tooLarge' | 'invalidTrack'>> = {
-  body_too_large: 'tooLarge',
-  track_too_large: 'tooLarge',
-  invalid_track: 'invalidTrack',
-};
 
 export const DayRow = memo(function DayRow({ day }: { day: DaySummary }): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const formatter = useFormatter();
   const { backup } = day;
   const figures = [
@@ -36,11 +29,7 @@ export const DayRow = memo(function DayRow({ day }: { day: DaySummary }): ReactN
     <ListRow
       title={getDayTitle(day, t)}
       onPress={() => router.push(`/days/${day.id}`)}
-      leading={
-        <LineThumbnail
-          lines={day.thumbnail.map((coordinates) => ({ coordinates, color: colors.track }))}
-        />
-      }
+      leading={<DayThumbnail day={day} />}
       trailing={
         backup.state === 'pending' && (
           <View accessible role="img" aria-label={t('logbook.backupPending')}>
@@ -55,7 +44,7 @@ export const DayRow = memo(function DayRow({ day }: { day: DaySummary }): ReactN
       </AppText>
       {backup.state === 'refused' && (
         <AppText variant="captionStrong" color="error">
-          {t(`logbook.backupRefused.${REFUSAL_REASONS[backup.code] ?? 'unknown'}`)}
+          {getRefusalMessage(backup.code, t)}
         </AppText>
       )}
     </ListRow>

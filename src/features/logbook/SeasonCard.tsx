@@ -41,7 +41,7 @@ export function SeasonCard({ season, days }: SeasonDays): ReactNode {
             <Stat {...stats.vertical} size="headline" isInverse />
             {bars.length > 1 && (
               <View style={{ width: bars.length * WIDTH_PER_BAR, flexShrink: 1 }}>
-                <BarChart label={t('season.verticalPerDay')} bars={bars} height={52} isInverse />
+                <BarChart label={t('season.verticalPerDay')} bars={bars} height={44} isInverse />
               </View>
             )}
           </Row>

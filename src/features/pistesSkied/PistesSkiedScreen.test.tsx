@@ -71,7 +71,7 @@ test('Show more appends the rest of a long list', async () => {
 });
 
 test.each([
-  [1, "You’ve skied every piste here."],
+  [1, 'You’ve skied every piste here.'],
   [0, 'The map of this area has no named or numbered pistes.'],
 ])('an area with %i pistes explains its empty list', async (pisteCount, expectedMessage) => {
   await renderApp(SCREEN_URL, createPhoneWithPistes(pisteCount));
@@ -82,12 +82,23 @@ test.each([
 test('a map that failed to load can be retried', async () => {
   const phone = createPhoneWithPistes(3);
   phone.server.failures.add('unreachable', { pattern: /^GET \/areas/ });
-  await renderApp('/season', phone);
-  await userEvent.press(await screen.findByText('Piste map unavailable'));
+  await renderApp(SCREEN_URL, phone);
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
   phone.server.failures.clear();
 
   await userEvent.press(retryButton);
+
+  expect(await screen.findByText('1 of 3 pistes skied')).toBeOnTheScreen();
+});
+
+test('returning to the season retries a map that failed to load', async () => {
+  const phone = createPhoneWithPistes(3);
+  phone.server.failures.add('unreachable', { pattern: /^GET \/areas/ });
+  await renderApp('/season', phone);
+  await userEvent.press(await screen.findByText('Piste map unavailable'));
+  phone.server.failures.clear();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Back' }));
 
   expect(await screen.findByText('1 of 3 pistes skied')).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 
 import { getDistinctPistes } from '@core/area/pistes';
 import { getPisteProgress, type PisteProgress } from '@core/season/pisteProgress';
 import type { Season } from '@core/season/season';
 import { filterDaysBySeason } from '@core/season/seasonDays';
+import { useIsVisible } from '@features/common/useIsVisible';
 import { useDaysQuery } from '@features/logbook/useDaysQuery';
 import { useAreaMap, type AreaMap } from '@features/skiMap/useAreaMap';
 import type { DaysState } from '@state/daysStore';
@@ -34,9 +35,16 @@ export function usePisteProgress(areaId: string, season: Season | null): PistePr
     () => pistes && labels.data && getPisteProgress(pistes, labels.data),
     [pistes, labels.data],
   );
-  return {
-    areaMap: areaMap.data,
-    progress,
-    failure: [areaMap, labels].find((result) => result.status === 'error'),
-  };
+
+  // The map can have been downloaded by another screen while this one was covered.
+  const failure = [areaMap, labels].find((result) => result.status === 'error');
+  const retryFailedLoad = useEffectEvent(() => failure?.reload());
+  const isVisible = useIsVisible();
+  useEffect(() => {
+    if (isVisible) {
+      retryFailedLoad();
+    }
+  }, [isVisible]);
+
+  return { areaMap: areaMap.data, progress, failure };
 }

@@ -33,8 +33,11 @@ export function RecordRow({ title, icon, quantity, day, onPress }: RecordRowProp
       onPress={onPress}
     >
       {isCompact && figure}
-      <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
-        {`${date} · ${getDayTitle(day, t)}`}
+      <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+        {getDayTitle(day, t)}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {date}
       </AppText>
     </ListRow>
   );

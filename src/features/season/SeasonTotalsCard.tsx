@@ -18,6 +18,7 @@ export function SeasonTotalsCard({ season, days }: SeasonDays): ReactNode {
       </Column>
       <StatGrid
         stats={[stats.days, stats.runs, stats.distance, stats.time, stats.maxSpeed, stats.areas]}
+        size="small"
       />
     </Card>
   );

@@ -42,6 +42,7 @@ export const CREATE_ACCOUNT_TABLES = `
     PRIMARY KEY (user_id, id)
   );
   CREATE INDEX days_by_time ON days (user_id, started_at, ended_at);
+  CREATE INDEX days_awaiting_health_export ON days (user_id, started_at) WHERE awaits_health_export;
 
   CREATE TABLE day_tracks (
     user_id TEXT NOT NULL,
