@@ -1,4 +1,6 @@
 import { MS_PER_HOUR } from '@core/time/constants';
+import { createTestPhone, launchSignedIn } from '@test/createTestPhone';
+import { buildPiste } from '@test/factories/mapFeatures';
 import { buildPlannedRoute } from '@test/factories/plannedRoutes';
 import { createSyncFixture, flushPendingWork } from '@test/syncFixture';
 
@@ -52,4 +54,30 @@ test('refuses a route above the feature limit', async () => {
   await expect(first.plannedRoutesStore.getState().saveRoute({ ...ROUTE, steps })).rejects.toThrow(
     'MAX_ROUTE_FEATURE_COUNT=500',
   );
+});
+
+test('refuses a route whose UTF-8 size exceeds the body limit', async () => {
+  const { first } = await shareRoute();
+  const { properties, geometry } = buildPiste({ name: 'ö'.repeat(600_000) });
+  const steps = [{ feature: properties, coordinates: geometry.coordinates }];
+
+  await expect(first.plannedRoutesStore.getState().saveRoute({ ...ROUTE, steps })).rejects.toThrow(
+    'MAX_ROUTE_CONTENT_BYTES',
+  );
+});
+
+test('restores the route options after a restart', async () => {
+  jest.useFakeTimers();
+  const phone = createTestPhone();
+  const firstLaunch = await launchSignedIn(phone);
+  await firstLaunch.account.plannedRoutesStore
+    .getState()
+    .updateRouteOptions({ maxDifficulty: 'easy' });
+
+  const { account } = await launchSignedIn(phone);
+
+  expect(account.plannedRoutesStore.getState().routeOptions).toEqual({
+    maxDifficulty: 'easy',
+    avoidDragLifts: false,
+  });
 });

@@ -4,11 +4,13 @@ import { MS_PER_HOUR } from '@core/time/constants';
 import { buildLift } from '@test/factories/mapFeatures';
 
 import {
+  addMinutes,
   calculateDeparture,
   calculatePace,
   DEFAULT_PACE,
   estimateDurationSec,
   PACE_RUN_COUNT,
+  selectPaceDayIds,
 } from './timing';
 
 function buildRun(distanceM: number, durationSec: number, startT = 0) {
@@ -93,4 +95,14 @@ describe('calculateDeparture', () => {
       Date.parse('2027-07-02T15:35+12:00'),
     );
   });
+});
+
+test('selectPaceDayIds stops at the day that completes the run count', () => {
+  const days = ['a', 'b', 'c'].map((id) => ({ id, runCount: PACE_RUN_COUNT - 1 }));
+
+  expect(selectPaceDayIds(days)).toEqual(['a', 'b']);
+});
+
+test('addMinutes wraps around midnight', () => {
+  expect(addMinutes({ hour: 0, minute: 0 }, -5)).toEqual({ hour: 23, minute: 55 });
 });

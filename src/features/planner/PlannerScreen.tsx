@@ -38,6 +38,7 @@ function AreaPlanner({
     <PlannerLayout
       map={map}
       collapsedFraction={COLLAPSED_FRACTIONS[mode]}
+      hasFixedHeight={isManual && planner.isPro}
       topControls={
         <>
           <IconButton
@@ -46,7 +47,7 @@ function AreaPlanner({
             variant="map"
             onPress={navigateBack}
           />
-          {isManual && <DraftControls draft={draft} />}
+          {isManual && <DraftControls draft={draft} isEditable={planner.isPro} />}
         </>
       }
       footer={
@@ -85,7 +86,7 @@ export function PlannerScreen(): ReactNode {
   }>();
   const areaMap = useAreaMap(areaId);
   if (areaMap.data) {
-    return <AreaPlanner areaMap={areaMap.data} destinationId={destinationId} />;
+    return <AreaPlanner key={destinationId} areaMap={areaMap.data} destinationId={destinationId} />;
   }
   return (
     <Screen title={t('planner.title')}>

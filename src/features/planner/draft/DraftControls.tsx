@@ -7,7 +7,13 @@ import { Row } from '@ui/components/Layout';
 import { DiscardDialog } from './DiscardDialog';
 import type { RouteDraft } from './useRouteDraft';
 
-export function DraftControls({ draft }: { draft: RouteDraft }): ReactNode {
+export function DraftControls({
+  draft,
+  isEditable,
+}: {
+  draft: RouteDraft;
+  isEditable: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
@@ -20,13 +26,15 @@ export function DraftControls({ draft }: { draft: RouteDraft }): ReactNode {
           onPress={draft.hasUnsavedChanges ? () => setIsDialogOpen(true) : draft.closeRoute}
         />
       )}
-      <IconButton
-        icon="undo-variant"
-        label={t('common.undo')}
-        variant="map"
-        disabled={!draft.canUndo}
-        onPress={draft.undoEdit}
-      />
+      {isEditable && (
+        <IconButton
+          icon="undo-variant"
+          label={t('common.undo')}
+          variant="map"
+          disabled={!draft.canUndo}
+          onPress={draft.undoEdit}
+        />
+      )}
       {isDialogOpen && (
         <DiscardDialog onConfirm={draft.closeRoute} onClose={() => setIsDialogOpen(false)} />
       )}

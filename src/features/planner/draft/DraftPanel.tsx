@@ -5,6 +5,7 @@ import { Dialog } from '@features/common/dialogs/Dialog';
 import { LoadingState } from '@features/common/LoadStates';
 import { AppText } from '@ui/components/AppText';
 import { Button } from '@ui/components/Button';
+import { EmptyState } from '@ui/components/EmptyState';
 import { IconBadge } from '@ui/components/IconBadge';
 import { Column, Row } from '@ui/components/Layout';
 import { ListRow } from '@ui/components/ListRow';
@@ -15,6 +16,7 @@ import { RouteDetails } from '../route/RouteDetails';
 import { RouteStats } from '../route/RouteStats';
 import { SavedRouteList } from '../saved/SavedRouteList';
 import { SavedRouteMenu } from '../saved/SavedRouteMenu';
+import { useSavedRoutes } from '../saved/useSavedRoutes';
 import type { Planner } from '../usePlanner';
 import type { DraftEditor } from './useDraftEditor';
 
@@ -34,16 +36,28 @@ function FailedConnectionDialog({ editor }: { editor: DraftEditor }): ReactNode 
   );
 }
 
-function FirstStepHint({ isReady }: { isReady: boolean }): ReactNode {
+function EmptyDraft({ planner }: { planner: Planner }): ReactNode {
   const { t } = useTranslation();
-  return isReady ? (
-    <ListRow
-      title={t('planner.emptyTitle')}
-      subtitle={t('planner.emptyMessage')}
-      leading={<IconBadge icon="gesture-tap" size={56} />}
-    />
-  ) : (
-    <LoadingState blockHeights={[80]} />
+  const savedRoutes = useSavedRoutes(planner.area.id);
+  const title = t('planner.emptyTitle');
+  const message = t('planner.emptyMessage');
+  if (planner.isPro && planner.editor === null) {
+    return <LoadingState blockHeights={[64, 64, 64]} />;
+  }
+  if (savedRoutes.length === 0) {
+    return planner.isPro && <EmptyState icon="gesture-tap" title={title} message={message} />;
+  }
+  return (
+    <Column>
+      {planner.isPro && (
+        <ListRow
+          title={title}
+          subtitle={message}
+          leading={<IconBadge icon="gesture-tap" size={56} />}
+        />
+      )}
+      <SavedRouteList routes={savedRoutes} onOpen={planner.openSavedRoute} />
+    </Column>
   );
 }
 
@@ -71,10 +85,7 @@ export function DraftPanel({ planner }: { planner: Planner }): ReactNode {
           />
         </>
       ) : (
-        <Column>
-          {planner.isPro && <FirstStepHint isReady={editor !== null} />}
-          <SavedRouteList areaId={area.id} onOpen={planner.openSavedRoute} />
-        </Column>
+        <EmptyDraft planner={planner} />
       )}
       {editor && <FailedConnectionDialog editor={editor} />}
     </>

@@ -8,6 +8,7 @@ import type { LatLon } from '@core/geo/types';
 import { listDestinations, searchDestinations } from '@core/plannedRoute/destinations';
 import { Dialog } from '@features/common/dialogs/Dialog';
 import { getFeatureName, getFeatureTypeLabel } from '@features/common/featureLabels';
+import { getFeatureSubtitle } from '@features/common/featureSubtitle';
 import { useFormatter } from '@features/common/useFormatter';
 import { AppText } from '@ui/components/AppText';
 import { Banner } from '@ui/components/Banner';
@@ -68,7 +69,7 @@ export function DestinationDialog({
           <ListRow
             key={feature.properties.id}
             title={getFeatureName(feature.properties, t)}
-            subtitle={getFeatureTypeLabel(feature.properties, t)}
+            subtitle={getFeatureSubtitle(feature.properties, t)}
             leading={<FeatureBadge feature={feature.properties} convention={convention} />}
             trailing={
               distanceM !== null && (

@@ -4,10 +4,13 @@ import { View } from 'react-native';
 
 import type { DifficultyConvention } from '@core/area/types';
 import type { StepSummary } from '@core/plannedRoute/summary';
+import { PagedList } from '@features/common/PagedList';
 import { Banner } from '@ui/components/Banner';
 
 import { RouteProfile } from './RouteProfile';
 import { StepRow, type StepEditor } from './StepRow';
+
+const STEP_PAGE_SIZE = 50;
 
 interface RouteDetailsProps {
   steps: readonly StepSummary[];
@@ -20,9 +23,13 @@ export function RouteDetails({ steps, convention, editor = null }: RouteDetailsP
   return (
     <>
       <View role="list">
-        {steps.map((step) => (
-          <StepRow key={step.number} step={step} convention={convention} editor={editor} />
-        ))}
+        <PagedList
+          items={steps}
+          pageSize={STEP_PAGE_SIZE}
+          renderItem={(step) => (
+            <StepRow key={step.number} step={step} convention={convention} editor={editor} />
+          )}
+        />
       </View>
       <Banner message={t('planner.openingUnknown')} />
       <RouteProfile steps={steps} convention={convention} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { BackupStatus } from '@core/day/types';
+import { PagedList } from '@features/common/PagedList';
 import type { SavedRoute } from '@state/plannedRoutesStore';
 import { AppText } from '@ui/components/AppText';
 import { Divider } from '@ui/components/Divider';
@@ -13,8 +14,8 @@ import type { ColorName } from '@ui/tokens';
 
 import { SavedRouteMenu } from './SavedRouteMenu';
 import { SavedRouteRow } from './SavedRouteRow';
-import { useSavedRoutes } from './useSavedRoutes';
 
+const ROUTE_PAGE_SIZE = 10;
 const BACKUP_APPEARANCES: Record<BackupStatus['state'], { icon: IconName; color: ColorName }> = {
   synced: { icon: 'cloud-check-outline', color: 'textSecondary' },
   pending: { icon: 'cloud-upload-outline', color: 'textSecondary' },
@@ -35,31 +36,31 @@ function BackupLabel({ state }: Pick<BackupStatus, 'state'>): ReactNode {
 }
 
 interface SavedRouteListProps {
-  areaId: string;
+  routes: readonly SavedRoute[];
   onOpen: (route: SavedRoute) => void;
 }
 
-export function SavedRouteList({ areaId, onOpen }: SavedRouteListProps): ReactNode {
+export function SavedRouteList({ routes, onOpen }: SavedRouteListProps): ReactNode {
   const { t } = useTranslation();
-  const routes = useSavedRoutes(areaId);
-  if (routes.length === 0) {
-    return null;
-  }
   return (
     <View>
       <SectionLabel>{t('planner.saved.title')}</SectionLabel>
-      {routes.map((route, index) => (
-        <Fragment key={route.id}>
-          {index > 0 && <Divider />}
-          <SavedRouteRow
-            route={route}
-            onPress={() => onOpen(route)}
-            actions={<SavedRouteMenu route={route} />}
-          >
-            <BackupLabel state={route.backup.state} />
-          </SavedRouteRow>
-        </Fragment>
-      ))}
+      <PagedList
+        items={routes}
+        pageSize={ROUTE_PAGE_SIZE}
+        renderItem={(route, index) => (
+          <Fragment key={route.id}>
+            {index > 0 && <Divider />}
+            <SavedRouteRow
+              route={route}
+              onPress={() => onOpen(route)}
+              actions={<SavedRouteMenu route={route} />}
+            >
+              <BackupLabel state={route.backup.state} />
+            </SavedRouteRow>
+          </Fragment>
+        )}
+      />
     </View>
   );
 }

@@ -1,0 +1,45 @@
+import { isLineFeature } from '@core/area/features';
+import { unwrapResponse } from '@data/api/client';
+import { fetchFeaturesGeoJson, parseFeatures } from '@data/areas/areaApi';
+
+import { createSeedClient } from '../../dev/seed/seedClient';
+import type { TestUser } from './fixtures';
+import type { Phone } from './phone';
+import { API_URL } from './urls';
+
+const DEMO_AREA_CENTER = { lat: 45.62, lon: 14.72 };
+
+/** Returns the planner's path for the demo resort, and access to its features by name. */
+export async function loadPlannerArea(user: TestUser) {
+  const api = createSeedClient(API_URL, user.token);
+  const [match] = await unwrapResponse(api.GET('/areas', { params: { query: DEMO_AREA_CENTER } }));
+  if (!match) {
+    throw new Error('GET /areas returned no area');
+  }
+  const features = parseFeatures(await fetchFeaturesGeoJson(api, match.area.id));
+
+  function getFeature(name: string) {
+    const feature = features.find(({ properties }) => properties.name === name);
+    if (!feature) {
+      throw new Error(`No feature has name=${name}`);
+    }
+    return feature;
+  }
+
+  async function pressFeature(phone: Phone, name: string) {
+    const feature = getFeature(name);
+    const coordinates = isLineFeature(feature)
+      ? feature.geometry.coordinates
+      : [feature.geometry.coordinates];
+    const [lon = 0, lat = 0] = coordinates[Math.floor(coordinates.length / 2)] ?? [];
+    await phone.pressMap([lon, lat]);
+  }
+
+  return { path: `/planner/${match.area.id}`, getFeature, pressFeature };
+}
+
+export async function saveRoute(phone: Phone, name: string) {
+  await phone.pressButton(phone.t('planner.saveRoute'));
+  await phone.page.getByLabel(phone.t('planner.routeName')).fill(name);
+  await phone.pressButton(phone.t('common.save'));
+}
