@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import { isLineFeature } from '@core/area/features';
 import { unwrapResponse } from '@data/api/client';
 import { fetchFeaturesGeoJson, parseFeatures } from '@data/areas/areaApi';
@@ -27,12 +29,12 @@ export async function loadPlannerArea(user: TestUser) {
   }
 
   async function pressFeature(phone: Phone, name: string) {
-    const feature = getFeature(name);
-    const coordinates = isLineFeature(feature)
-      ? feature.geometry.coordinates
-      : [feature.geometry.coordinates];
-    const [lon = 0, lat = 0] = coordinates[Math.floor(coordinates.length / 2)] ?? [];
-    await phone.pressMap([lon, lat]);
+    const coordinates = [getFeature(name)]
+      .filter(isLineFeature)
+      .flatMap(({ geometry }) => geometry.coordinates);
+    const middleIndex = Math.floor(coordinates.length / 2);
+    const segment = coordinates.slice(middleIndex - 1, middleIndex + 1);
+    await phone.pressMap([sum(segment, ([lon]) => lon) / 2, sum(segment, ([, lat]) => lat) / 2]);
   }
 
   return { path: `/planner/${match.area.id}`, getFeature, pressFeature };

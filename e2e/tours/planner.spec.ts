@@ -44,7 +44,8 @@ test('Route planner: find a way @check-12', async ({ openPhone, user }) => {
   const { path } = await loadPlannerArea(user);
   const phone = await openPhone({ user, path });
   const { page, t } = phone;
-  await expect(phone.getText(t('planner.emptyTitle'))).toBeInViewport();
+  await expect(phone.getText(t('planner.emptyTitle'))).toBeVisible();
+  await waitForMap(page);
   await page.getByRole('radio', { name: t('planner.mode.search') }).click();
   await phone.captureScreen('planner-find-empty');
 

@@ -75,6 +75,14 @@ test.each([
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
 
+test('mentions a long walk to the first step', async () => {
+  await renderPlanner('?destinationId=Tow');
+
+  pressMap(-200, 0);
+
+  expect(screen.getByText(/200\sm on foot/)).toBeOnTheScreen();
+});
+
 test('a tap replaces a start that is too far', async () => {
   await renderPlanner('?destinationId=Tow');
   pressMap(4000, 0);

@@ -20,7 +20,7 @@ import { PlannerLayout } from './PlannerLayout';
 import { PLANNER_MODES, usePlanner } from './usePlanner';
 import { usePlannerMap } from './usePlannerMap';
 
-const COLLAPSED_FRACTIONS = { manual: 0.5, search: 0.57 };
+const COLLAPSED_FRACTIONS = { manual: 0.5, search: 0.6 };
 
 function AreaPlanner({
   areaMap,

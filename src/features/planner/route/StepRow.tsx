@@ -15,7 +15,7 @@ import { useColors } from '@ui/theme';
 import { spacing } from '@ui/tokens';
 
 /** A shorter gap is the ordinary way into or out of a lift station. */
-const MIN_DISPLAYED_WALK_M = 100;
+export const MIN_DISPLAYED_WALK_M = 100;
 
 export interface StepEditor {
   removeStep: (index: number) => void;

@@ -59,9 +59,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 3,
     borderRadius: radii.pill,
     borderWidth: 2,
-    borderColor: mapColors.casing,
+    borderColor: mapColors.plannedRoute,
     backgroundColor: mapColors.label,
     pointerEvents: 'none',
   },
-  endpoint: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
+  endpoint: {
+    borderColor: mapColors.casing,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
 });
