@@ -10,7 +10,7 @@ import numpy as np
 from firnline.areas.features import ImportedFeature
 from firnline.areas.geometry import round_vertices
 from firnline.areas.import_summary import ImportSummary
-from firnline.areas.names import normalize_ref, select_display_name
+from firnline.areas.names import is_ref, normalize_ref, select_display_name
 from firnline.areas.openskidata import (
     LiftProperties,
     LiftRecord,
@@ -50,6 +50,9 @@ def convert_line(properties: RunProperties | LiftProperties, line: SourceLine) -
     if properties.type == "lift":
         duration_sec = round(properties.duration) if properties.duration else None
         return replace(feature, lift_type=properties.lift_type, duration_sec=duration_sec)
+    if feature.name and is_ref(feature.name):
+        merged_ref = normalize_ref(f"{feature.ref or ''},{feature.name}")
+        feature = replace(feature, name=None, ref=merged_ref)
     match properties.difficulty:
         case "freeride" | "extreme":
             return replace(feature, difficulty="expert", is_ungroomed=True)

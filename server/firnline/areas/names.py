@@ -25,6 +25,11 @@ def normalize_ref(ref: str | None) -> str | None:
     return ", ".join(filter(None, numbers)) or None
 
 
+def is_ref(name: str) -> bool:
+    """Mappers sometimes enter a piste's number, such as "13" or "8 / 10a", as its name."""
+    return re.fullmatch(r"\d{1,3}[a-z]?(, \d{1,3}[a-z]?)*", normalize_ref(name) or "") is not None
+
+
 def normalize_search_text(text: str) -> ColumnElement[str]:
     """Returns an SQL expression for `text` without case, diacritics or punctuation."""
     words = re.findall(r"[^\W_]+", unicodedata.normalize("NFKC", text).replace("İ", "i").casefold())

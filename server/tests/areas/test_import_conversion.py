@@ -64,6 +64,15 @@ def test_shared_section_has_a_comma_separated_ref(run_import, ref):
     assert run_import(runs=[build_run(ref=ref)]).get_properties("piste")["ref"] == "6, 3b"
 
 
+@pytest.mark.parametrize(
+    ("ref", "name", "expected"), [(None, "13", "13"), ("11", "12", "11, 12"), ("8", "8", "8")]
+)
+def test_number_entered_as_a_name_becomes_the_ref(run_import, ref, name, expected):
+    properties = run_import(runs=[build_run(ref=ref, name=name)]).get_properties("piste")
+
+    assert (properties["ref"], properties["name"]) == (expected, None)
+
+
 def test_search_text_keeps_every_variant(run_import):
     area = run_import(areas=[build_area(name="Kronplatz, Plan de Corones")]).area
 
