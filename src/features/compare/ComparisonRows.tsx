@@ -34,7 +34,7 @@ function ComparisonRow({
 }: ComparedTotals & { metric: Metric }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const valueVariant = useIsCompact() ? 'secondaryStrong' : 'title';
+  const valueStyle = useIsCompact() ? styles.compactValue : styles.value;
   const label = t(METRICS[metric].labelKey);
   const [ownValue, friendValue] = [ownTotals, friendTotals].map((totals) =>
     totals ? formatMetric(formatter, metric, totals[metric]) : MISSING_VALUE,
@@ -50,13 +50,13 @@ function ComparisonRow({
       gap="xs"
     >
       <Row gap="xs" align="baseline">
-        <AppText variant={valueVariant} style={styles.value}>
+        <AppText variant="bodyStrong" style={valueStyle}>
           {ownValue}
         </AppText>
         <AppText variant="label" color="textSecondary">
           {label}
         </AppText>
-        <AppText variant={valueVariant} align="right" style={styles.value}>
+        <AppText variant="bodyStrong" align="right" style={valueStyle}>
           {friendValue}
         </AppText>
       </Row>
@@ -84,6 +84,8 @@ function ComparisonBar({ fraction, color, align }: ComparisonBarProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1 },
+  // The largest sizes at which a six-digit vertical fits beside the longest label.
+  value: { flex: 1, fontSize: 18 },
+  compactValue: { flex: 1, fontSize: 14 },
   bar: { height: 8, borderRadius: radii.pill },
 });

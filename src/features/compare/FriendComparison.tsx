@@ -16,6 +16,7 @@ import { Avatar } from '@ui/components/Avatar';
 import { Card } from '@ui/components/Card';
 import { EmptyState } from '@ui/components/EmptyState';
 import { Row } from '@ui/components/Layout';
+import { useIsCompact } from '@ui/theme';
 
 import { ComparisonRows } from './ComparisonRows';
 import { FriendMenu } from './FriendMenu';
@@ -39,23 +40,26 @@ interface FriendComparisonProps {
 export function FriendComparison({ friend, initialSeason }: FriendComparisonProps): ReactNode {
   const { t } = useTranslation();
   const { friendsStore } = useAccount();
+  const isCompact = useIsCompact();
   const ownSkier = useOwnSkier();
   const { seasons, season, selectSeason } = useSeasonSelection([ownSkier, friend], initialSeason);
   const ownTotals = findSeason(ownSkier, season);
   const friendTotals = findSeason(friend, season);
+  const seasonPicker = <SeasonPicker seasons={seasons} value={season} onChange={selectSeason} />;
 
   return (
     <Screen
       title={t('compare.title')}
       actions={
         <>
-          <SeasonPicker seasons={seasons} value={season} onChange={selectSeason} />
+          {!isCompact && seasonPicker}
           <FriendMenu friend={friend} />
         </>
       }
     >
       <ScreenScrollView onRefresh={() => friendsStore.getState().refreshFriends()}>
         <StaleDataBanner />
+        {isCompact && <Row justify="center">{seasonPicker}</Row>}
         <Row gap="sm">
           <Avatar name={ownSkier.displayName} size={AVATAR_SIZE} variant="accent" />
           <AppText variant="bodyStrong">{t('friends.you')}</AppText>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { findOwnLatestDay } from '@core/friends/ownSeasons';
+import { findSeason } from '@core/friends/seasons';
 import type { Metric, SharedDay, Skier } from '@core/friends/types';
 import type { Season } from '@core/season/season';
 import { useAccount } from '@features/common/appContext';
@@ -46,7 +47,8 @@ export function LatestDayCard({ friend, season }: { friend: Skier; season: Seaso
       action={{ label: t('common.retry'), onPress: reload }}
     />
   );
-  if (!friendDays) {
+  const friendDay = friendDays?.[season];
+  if (!friendDay && findSeason(friend, season)) {
     return status === 'error' ? errorBanner : <LoadingState blockHeights={[200]} />;
   }
 
@@ -61,14 +63,14 @@ export function LatestDayCard({ friend, season }: { friend: Skier; season: Seaso
           {t('compare.latestDay')}
         </AppText>
         <AppText variant="secondary" color="textSecondary" align="right" style={styles.date}>
-          {formatDayDate(friendDays[season])}
+          {formatDayDate(friendDay)}
         </AppText>
       </Row>
       <ComparisonRows
         metrics={DAY_METRICS}
         friendName={friend.displayName}
         ownTotals={ownDay}
-        friendTotals={friendDays[season]}
+        friendTotals={friendDay}
       />
       {status === 'error' && isOnline && errorBanner}
     </Card>

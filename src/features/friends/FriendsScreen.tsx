@@ -9,6 +9,7 @@ import type { Metric } from '@core/friends/types';
 import { useAccount } from '@features/common/appContext';
 import { Screen, SCREEN_CONTENT_STYLE, useRefreshControl } from '@features/common/Screen';
 import { SeasonPicker } from '@features/common/SeasonPicker';
+import { useToday } from '@features/common/useCurrentTime';
 import { EmptyState } from '@ui/components/EmptyState';
 import { Column } from '@ui/components/Layout';
 import { SegmentedControl } from '@ui/components/SegmentedControl';
@@ -30,6 +31,7 @@ const RANKING_METRICS: Metric[] = ['verticalM', 'days', 'runs', 'distanceM'];
 export function FriendsScreen(): ReactNode {
   const { t } = useTranslation();
   const { snapshot, refreshFriends } = useStore(useAccount().friendsStore);
+  const today = useToday();
   const ownSkier = useOwnSkier();
   const skiers = [ownSkier, ...(snapshot?.friends ?? [])];
   const hasFriends = skiers.length > 1;
@@ -84,6 +86,7 @@ export function FriendsScreen(): ReactNode {
           <RankingRow
             entry={item}
             metric={metric}
+            today={today}
             isOwn={item.skier.id === ownSkier.id}
             isFirst={index === 0}
             isLast={index === skiers.length - 1}

@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { RankingEntry } from '@core/friends/ranking';
 import type { Metric, SharedSeason } from '@core/friends/types';
-import { countDaysBetween } from '@core/time/localDate';
-import { useToday } from '@features/common/useCurrentTime';
+import { countDaysBetween, type LocalDate } from '@core/time/localDate';
 import { useFormatter } from '@features/common/useFormatter';
 import { AppText } from '@ui/components/AppText';
 import { Avatar } from '@ui/components/Avatar';
@@ -23,16 +22,16 @@ const RECENT_ACTIVITY_KEYS = ['friends.skiedToday', 'friends.skiedYesterday'] as
 interface RankingRowProps {
   entry: RankingEntry;
   metric: Metric;
+  today: LocalDate;
   isOwn: boolean;
   isFirst: boolean;
   isLast: boolean;
   onCompare: (friendId: string) => void;
 }
 
-function useActivityText(totals: SharedSeason | undefined): string {
+function useActivityText(totals: SharedSeason | undefined, today: LocalDate): string {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const today = useToday();
   if (!totals) {
     return t('friends.noDays');
   }
@@ -46,6 +45,7 @@ function useActivityText(totals: SharedSeason | undefined): string {
 export function RankingRow({
   entry: { skier, totals, value, rank },
   metric,
+  today,
   isOwn,
   isFirst,
   isLast,
@@ -54,7 +54,7 @@ export function RankingRow({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isCompact = useIsCompact();
-  const activityText = useActivityText(totals);
+  const activityText = useActivityText(totals, today);
   return (
     <ListCardItem testID="ranking-row" isFirst={isFirst} isLast={isLast}>
       <ListRow
