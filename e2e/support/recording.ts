@@ -11,8 +11,19 @@ export async function startRecording(phone: Phone) {
   await expect(phone.getButton(phone.t('recording.pause'))).toBeVisible();
 }
 
-/** Resolves once `elapsedMs` of the track, or all of it, has been replayed. */
+function setVisibilityState(phone: Phone, visibilityState: DocumentVisibilityState) {
+  return phone.page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
+
+/**
+ * Resolves once `elapsedMs` of the track, or all of it, has been replayed. Meanwhile the app is in
+ * the background, as on a locked phone, which also saves rendering the map for each fix.
+ */
 export async function waitForReplay(phone: Phone, elapsedMs = Infinity) {
+  await setVisibilityState(phone, 'hidden');
   await phone.page.waitForFunction(
     (minElapsedMs) => {
       const progress = globalThis.devSettings.getState().replayProgress;
@@ -21,6 +32,7 @@ export async function waitForReplay(phone: Phone, elapsedMs = Infinity) {
     elapsedMs,
     { timeout: REPLAY_TIMEOUT_MS },
   );
+  await setVisibilityState(phone, 'visible');
 }
 
 /** Dispatches the event, because a real click on a slow machine can last long enough to count as a hold. */

@@ -13,14 +13,18 @@ interface RecordingDay {
   pointCount: number;
 }
 
-/** Returns 0 for a point with a repeated timestamp or an invalid position, else 1. */
-async function insertPoint({ executor, userId }: UserScope, point: TrackPoint): Promise<number> {
-  const { t, lat, lon, altM, accuracyM, speedMs, segmentIndex } = point;
+/** Skips repeated timestamps and invalid positions. Returns the number of inserted points. */
+async function insertPoints(
+  { executor, userId }: UserScope,
+  points: readonly TrackPoint[],
+): Promise<number> {
   const insertedRows = await executor.queryRows(
     `INSERT OR IGNORE INTO active_day_points
        (user_id, t, lat, lon, alt_m, accuracy_m, speed_ms, segment_index)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?) RETURNING t`,
-    [userId, t, lat, lon, altM, accuracyM, speedMs, segmentIndex],
+     SELECT ?, value ->> 't', value ->> 'lat', value ->> 'lon', value ->> 'altM',
+       value ->> 'accuracyM', value ->> 'speedMs', value ->> 'segmentIndex'
+     FROM json_each(?) RETURNING t`,
+    [userId, JSON.stringify(points)],
   );
   return insertedRows.length;
 }
@@ -44,17 +48,17 @@ export async function appendTrackPoints(
     if (!day) {
       return false;
     }
-    const { userId, segmentIndex } = day;
-    let { pointCount } = day;
+    const { userId, segmentIndex, pointCount } = day;
     if (pointCount >= MAX_POINT_COUNT) {
       throw new PointLimitError();
     }
-    for (const fix of fixes.filter(hasAcceptableAccuracy).slice(0, MAX_POINT_COUNT - pointCount)) {
-      const point = roundTrackPoint({ ...fix, segmentIndex });
-      pointCount += await insertPoint({ executor, userId }, point);
-    }
+    const points = fixes
+      .filter(hasAcceptableAccuracy)
+      .slice(0, MAX_POINT_COUNT - pointCount)
+      .map((fix) => roundTrackPoint({ ...fix, segmentIndex }));
+    const insertedCount = await insertPoints({ executor, userId }, points);
     await executor.execute('UPDATE active_days SET point_count = ? WHERE user_id = ?', [
-      pointCount,
+      pointCount + insertedCount,
       userId,
     ]);
     return true;

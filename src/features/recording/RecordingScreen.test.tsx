@@ -12,7 +12,7 @@ import {
 } from '@test/recordingFixture';
 import { renderApp } from '@test/renderApp';
 import { buildDayPoints } from '@test/syncFixture';
-import type { MapViewProps } from '@services/mapView';
+import type { MapOverlay } from '@services/mapView';
 
 const POINTS = buildDayPoints();
 
@@ -31,8 +31,9 @@ function holdStop(duration = 800) {
   return userEvent.longPress(screen.getByRole('button', { name: 'Hold to stop' }), { duration });
 }
 
-function getMapProps(): MapViewProps {
-  return screen.UNSAFE_getAllByType(FakeMapView).at(-1).props;
+function getTrackData() {
+  const overlays: MapOverlay[] = screen.UNSAFE_getAllByType(FakeMapView).at(-1)?.props.overlays;
+  return overlays.find(({ id }) => id === 'tracks')?.data;
 }
 
 function findDaySummary() {
@@ -132,7 +133,6 @@ test('fixes in the background update no store until the app returns', async () =
 
 test('a fix does not upload the finished laps to the map again', async () => {
   const { services } = await renderRecording();
-  const getTrackData = () => getMapProps().overlays.find(({ id }) => id === 'tracks')?.data;
   await act(() => receiveFixes(services, POINTS.slice(0, -1)));
   const expectedData = getTrackData();
 
