@@ -16,5 +16,5 @@ export async function signIn(
   const popup = await openSignInPage(phone);
   await popup.locator('input[type="email"]').fill(email);
   await popup.locator('input[type="password"]').fill(password);
-  await popup.getByRole('button').click();
+  await popup.locator('button[type="submit"]').click();
 }
