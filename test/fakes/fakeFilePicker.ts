@@ -1,14 +1,5 @@
 import type { FilePicker, SelectedFile } from '@services/filePicker';
 
-export function buildSelectedFile(name: string, content: Uint8Array): SelectedFile {
-  return {
-    name,
-    getSizeBytes: () => content.length,
-    readContent: async () => content,
-    async deleteCopy() {},
-  };
-}
-
 export class FakeFilePicker implements FilePicker {
   /** What the user selects in the picker. */
   selectedFiles: SelectedFile[] = [];

@@ -43,6 +43,14 @@ test.each([
   expect(server.requestLines).toHaveLength(expected);
 });
 
+test('concurrent calls share one request', async () => {
+  const { server, cache } = await setUpCache();
+
+  await Promise.all([cache.getForecast(AREA_ID), cache.getForecast(AREA_ID)]);
+
+  expect(server.requestLines).toHaveLength(1);
+});
+
 test.each([10, 120])('shows the cached forecast offline after %i min', async (ageMin) => {
   const ageMs = ageMin * MS_PER_MINUTE;
   const { cache, clock, network } = await setUpCache();

@@ -2,7 +2,7 @@ import { groups } from 'd3-array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLocalDate } from '@core/time/localDate';
+import { getStartDate } from '@core/season/seasonDays';
 import { useServices } from '@features/common/appContext';
 import { Dialog } from '@features/common/dialogs/Dialog';
 import { useAction } from '@features/common/useAction';
@@ -37,7 +37,7 @@ export function MissingDaysDialog({
   function formatDates(missingDays: DayArchive['missingDays']): string {
     const dates = missingDays
       .slice(0, MAX_LISTED_DATE_COUNT)
-      .map(({ day }) => formatDate(getLocalDate(day.startedAt, day.utcOffsetMin), 'dayMonthYear'))
+      .map(({ day }) => formatDate(getStartDate(day), 'dayMonthYear'))
       .join(' · ');
     return missingDays.length > MAX_LISTED_DATE_COUNT ? `${dates} …` : dates;
   }

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { DayImportResult } from '@core/day/types';
-import { getLocalDate } from '@core/time/localDate';
+import { getStartDate } from '@core/season/seasonDays';
 import { MAX_POINT_COUNT } from '@core/track/types';
 import {
   MAX_ARCHIVE_SIZE_MB,
@@ -14,6 +14,7 @@ import {
 } from '@core/trackFile/limits';
 import { useAccount } from '@features/common/appContext';
 import { useFormatter } from '@features/common/useFormatter';
+import { getDayTitle } from '@features/logbook/getDayTitle';
 import type { ImportResult } from '@state/importFile';
 import { AppText } from '@ui/components/AppText';
 import { Icon, type IconName } from '@ui/components/Icon';
@@ -56,16 +57,14 @@ function DayRow({ fileName, outcome, dayId }: DayImportResult & { fileName: stri
     return <FileRow fileName={fileName} icon="delete-outline" message={t('errors.notFound')} />;
   }
   const isDuplicate = outcome === 'duplicate';
-  const date = formatDate(getLocalDate(day.startedAt, day.utcOffsetMin), 'dayMonthYear');
-  const details = isDuplicate
-    ? [t('import.duplicate')]
-    : [formatHeight(day.verticalM).text, t('common.runCount', { count: day.runCount })];
+  const date = formatDate(getStartDate(day), 'dayMonthYear');
+  const totals = [formatHeight(day.verticalM).text, t('common.runCount', { count: day.runCount })];
   const color = isDuplicate ? colors.textSecondary : colors.track;
 
   return (
     <ListRow
-      title={day.title || (day.areaName ?? t('common.untitledDay'))}
-      subtitle={[date, ...details].join(' · ')}
+      title={getDayTitle(day, t)}
+      subtitle={isDuplicate ? t('import.duplicate') : totals.join(' · ')}
       leading={
         <LineThumbnail
           size={THUMBNAIL_SIZE}
@@ -75,7 +74,7 @@ function DayRow({ fileName, outcome, dayId }: DayImportResult & { fileName: stri
       onPress={() => router.push(`/days/${dayId}`)}
     >
       <AppText variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
-        {fileName}
+        {date} · {fileName}
       </AppText>
     </ListRow>
   );

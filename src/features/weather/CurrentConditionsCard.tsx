@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { SkiArea } from '@core/area/types';
 import { findToday } from '@core/weather/forecastDays';
 import type { Forecast } from '@core/weather/types';
 import { useCurrentTime } from '@features/common/useCurrentTime';
 import { useFormatter } from '@features/common/useFormatter';
+import { AppText } from '@ui/components/AppText';
 import { SummaryCard } from '@ui/components/Card';
-import { Row } from '@ui/components/Layout';
+import { Column, Row } from '@ui/components/Layout';
 import { Stat, StatGrid } from '@ui/components/Stat';
 import { useIsCompact } from '@ui/theme';
 
@@ -23,7 +23,7 @@ interface CurrentConditionsCardProps {
 export function CurrentConditionsCard({ forecast, area }: CurrentConditionsCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatHeight, formatSnowDepth, formatSpeed, formatTemperature } = useFormatter();
-  const iconSize = useIsCompact() ? 44 : 64;
+  const iconSize = useIsCompact() ? 56 : 72;
   const snowfallCm = findToday(forecast, useCurrentTime())?.snowfallCm ?? null;
   const { current } = forecast;
   const levels = [
@@ -33,20 +33,25 @@ export function CurrentConditionsCard({ forecast, area }: CurrentConditionsCardP
 
   return (
     <SummaryCard>
-      <Row gap="xs" align="flex-start">
+      <Row>
         {levels.map(({ name, elevM, temperatureC }) => (
-          <Stat
-            key={name}
-            isInverse
-            size="headline"
-            label={elevM === undefined ? name : `${name} · ${formatHeight(elevM).text}`}
-            quantity={formatOptional(temperatureC, formatTemperature, t)}
-            style={styles.level}
-          />
+          <Column key={name} fill>
+            <Stat
+              isInverse
+              size="headline"
+              label={name}
+              quantity={formatOptional(temperatureC, formatTemperature, t)}
+            />
+            {elevM !== undefined && (
+              <AppText variant="caption" color="onInverseSecondary">
+                {formatHeight(elevM).text}
+              </AppText>
+            )}
+          </Column>
         ))}
-        <View accessible role="img" aria-label={getConditionLabel(current.weatherCode, t)}>
+        <Column fill accessible role="img" aria-label={getConditionLabel(current.weatherCode, t)}>
           <WeatherIcon weatherCode={current.weatherCode} size={iconSize} color="inverseSecondary" />
-        </View>
+        </Column>
       </Row>
       <StatGrid
         isInverse
@@ -69,5 +74,3 @@ export function CurrentConditionsCard({ forecast, area }: CurrentConditionsCardP
     </SummaryCard>
   );
 }
-
-const styles = StyleSheet.create({ level: { flex: 1 } });

@@ -109,7 +109,7 @@ export function WeatherScreen(): ReactNode {
       title={area.data ? t('weather.areaTitle', { area: area.data.name }) : t('weather.title')}
     >
       <ScreenScrollView onRefresh={refreshForecast}>
-        {forecast.status === 'loading' && <LoadingState blockHeights={[152, 432]} />}
+        {forecast.status === 'loading' && <LoadingState blockHeights={[170, 446]} />}
         {forecast.status === 'error' && (
           <ErrorState error={forecast.error} onRetry={forecast.reload} />
         )}
