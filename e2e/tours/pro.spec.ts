@@ -37,7 +37,10 @@ test('Offline maps @check-12', async ({ openPhone, user }) => {
   await phone.captureScreen('offline-maps-estimate');
 
   await phone.pressButton(t('offlineMaps.startDownload'));
-  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /\d\d/);
+  await expect(page.getByRole('progressbar', { name: 'Mount Firn' })).toHaveAttribute(
+    'aria-valuenow',
+    /\d\d/,
+  );
   await phone.captureScreen('offline-maps-downloading');
 
   await phone.getButton(`${t('common.delete')}: Mount Firn`).click({ timeout: 90_000 });

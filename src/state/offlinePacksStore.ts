@@ -3,13 +3,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { MapFeature, SkiArea } from '@core/area/types';
 import { describePack, enqueueDownload } from '@core/offlinePack/packRecord';
-import { estimatePackSizeBytes } from '@core/offlinePack/sizeEstimate';
 import type { OfflinePack } from '@core/offlinePack/types';
 import { createDownloadQueue } from '@data/offlinePacks/downloadQueue';
 import type { PackContext } from '@data/offlinePacks/packContext';
 import { checkDataVersions, deleteExpiredTiles } from '@data/offlinePacks/packMaintenance';
 import { getMapSource } from '@data/offlinePacks/packPaths';
 import { allocateDirectory, loadPackRepository } from '@data/offlinePacks/packRepository';
+import { estimatePackSizeBytes } from '@data/offlinePacks/sizeEstimate';
 
 import { subscribeToResume } from './subscribeToResume';
 
@@ -18,7 +18,7 @@ export interface OfflinePacksState {
   totalSizeBytes: number;
   /** From 0 to 1, for the one pack in state `downloading`. */
   downloadProgress: number;
-  /** Rejects with a request error when the map layers are neither cached nor reachable. */
+  /** Requests one tile, and rejects when that fails. */
   estimateSizeBytes(area: SkiArea): Promise<number>;
   /** Starts a download, an update or a retry. Resolves once it is queued. */
   downloadPack(area: SkiArea): Promise<'queued' | 'proRequired'>;
@@ -38,7 +38,7 @@ export async function loadOfflinePacksStore(
   context: PackContext,
   isPro: () => boolean,
 ): Promise<OfflinePacksStore> {
-  const { areaCatalog, fileStore, userId } = context;
+  const { fileStore, userId } = context;
   const repository = await loadPackRepository(context, publishPacks);
   const queue = createDownloadQueue(context, repository, {
     onActiveAreaChange: publishPacks,
@@ -69,9 +69,7 @@ export async function loadOfflinePacksStore(
     downloadProgress: 0,
     refreshPacks,
 
-    async estimateSizeBytes(area) {
-      return estimatePackSizeBytes(area, await areaCatalog.getMapLayers());
-    },
+    estimateSizeBytes: (area) => estimatePackSizeBytes(context, area),
 
     async downloadPack(area) {
       if (!isPro()) {

@@ -1,6 +1,7 @@
 import { cross, range, sum } from 'd3-array';
 
 import type { MapLayers, TileLayer } from '@core/area/mapLayers';
+import { getCenter } from '@core/geo/boundingBox';
 import type { BoundingBox } from '@core/geo/types';
 
 export const MIN_PACK_ZOOM = 9;
@@ -64,6 +65,15 @@ export function listPackTiles(bbox: BoundingBox, layerMaxZoom: number): Tile[] {
       const { columns, rows } = getTileGrid(bbox, z);
       return cross(columns, rows, (x, y) => ({ z, x, y }));
     });
+}
+
+export function getCenterTile(bbox: BoundingBox, zoom: number): Tile {
+  const { lat, lon } = getCenter(bbox);
+  return {
+    z: zoom,
+    x: Math.floor(projectLongitude(lon) * 2 ** zoom),
+    y: Math.floor(projectLatitude(lat) * 2 ** zoom),
+  };
 }
 
 export function expandTileTemplate(template: string, { z, x, y }: Tile): string {

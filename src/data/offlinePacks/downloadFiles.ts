@@ -24,11 +24,14 @@ function getRetryAfterMs(response: Response): number {
   return Math.min(retryAfterSec, MAX_RETRY_AFTER_SEC) * MS_PER_SECOND;
 }
 
-/** Bypasses the API client, so that the session token never reaches a tile host. */
-async function downloadFile(
-  { fileStore, services, signal }: PackContext,
-  { url, path }: RemoteFile,
-): Promise<void> {
+/**
+ * Null if the host has no file at `url`. Bypasses the API client, so that the session token never
+ * reaches a tile host.
+ */
+export async function fetchFile(
+  { services, signal }: PackContext,
+  url: string,
+): Promise<ArrayBuffer | null> {
   const requestSignal = AbortSignal.any([signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]);
   const response = await services.network
     .fetch(new Request(url), { signal: requestSignal })
@@ -36,19 +39,23 @@ async function downloadFile(
   const { status } = response;
   // Tile servers respond with these outside their coverage.
   if (status === 204 || status === 404) {
-    return;
+    return null;
   }
   if (!response.ok) {
     throw new FileRequestError(status, status === 429 ? getRetryAfterMs(response) : 0);
   }
   if (response.headers.get('Content-Type')?.startsWith('text/html')) {
-    throwUnreachable(
-      new Error(`Received an HTML page, as from a captive portal, for path=${path}`),
-    );
+    throwUnreachable(new Error('Content-Type is text/html, as from a captive portal'));
   }
-  const content = await response.arrayBuffer().catch(throwUnreachable);
-  throwIfAborted(signal);
-  await fileStore.writeFile(path, new Uint8Array(content));
+  return response.arrayBuffer().catch(throwUnreachable);
+}
+
+async function downloadFile(context: PackContext, { url, path }: RemoteFile): Promise<void> {
+  const content = await fetchFile(context, url);
+  throwIfAborted(context.signal);
+  if (content !== null) {
+    await context.fileStore.writeFile(path, new Uint8Array(content));
+  }
 }
 
 async function downloadBatch(context: PackContext, files: RemoteFile[]): Promise<void> {

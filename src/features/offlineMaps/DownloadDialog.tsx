@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { SkiArea } from '@core/area/types';
 import { useAccount } from '@features/common/appContext';
 import { ConfirmDialog } from '@features/common/dialogs/ConfirmDialog';
+import { LoadingState } from '@features/common/LoadStates';
 import { useAsyncData } from '@features/common/useAsyncData';
 import { useFormatter } from '@features/common/useFormatter';
 import { useIsOnline } from '@features/common/useIsOnline';
@@ -20,7 +21,7 @@ export function DownloadDialog({ area, onConfirm, onClose }: DownloadDialogProps
   const { formatFileSize } = useFormatter();
   const { offlinePacksStore } = useAccount();
   const isOnline = useIsOnline();
-  const { data: sizeBytes } = useAsyncData(
+  const { data: sizeBytes, status } = useAsyncData(
     useCallback(
       () => offlinePacksStore.getState().estimateSizeBytes(area),
       [offlinePacksStore, area],
@@ -35,6 +36,7 @@ export function DownloadDialog({ area, onConfirm, onClose }: DownloadDialogProps
       onConfirm={() => onConfirm(area)}
       onClose={onClose}
     >
+      {status === 'loading' && <LoadingState blockHeights={[39]} />}
       {sizeBytes !== undefined && (
         <Banner
           icon="cellphone-arrow-down"

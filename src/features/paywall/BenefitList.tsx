@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@features/common/appContext';
 import { IconBadge } from '@ui/components/IconBadge';
+import { Column } from '@ui/components/Layout';
 import { ListRow } from '@ui/components/ListRow';
 
 const BENEFITS = [
@@ -19,7 +19,7 @@ export function BenefitList(): ReactNode {
     Boolean(layers?.satellite),
   );
   return (
-    <View>
+    <Column justify="space-evenly" style={{ flexGrow: 1 }}>
       {BENEFITS.filter(({ name }) => name !== 'satellite' || hasSatellite).map(({ name, icon }) => (
         <ListRow
           key={name}
@@ -28,6 +28,6 @@ export function BenefitList(): ReactNode {
           subtitle={t(`paywall.benefits.${name}.detail`)}
         />
       ))}
-    </View>
+    </Column>
   );
 }

@@ -49,7 +49,7 @@ export function PaywallScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm, padding: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   link: {
     minHeight: touchTargets.standard,
     justifyContent: 'center',
