@@ -1,24 +1,16 @@
 import { sum } from 'd3-array';
 
 import { isLineFeature } from '@core/area/features';
-import { unwrapResponse } from '@data/api/client';
-import { fetchFeaturesGeoJson, parseFeatures } from '@data/areas/areaApi';
 
 import { createSeedClient } from '../../dev/seed/seedClient';
+import { fetchResort } from '../../dev/seed/uploadDay';
 import type { TestUser } from './fixtures';
 import type { Phone } from './phone';
 import { API_URL } from './urls';
 
-const DEMO_AREA_CENTER = { lat: 45.62, lon: 14.72 };
-
 /** Returns the planner's path for the demo resort, and access to its features by name. */
 export async function loadPlannerArea(user: TestUser) {
-  const api = createSeedClient(API_URL, user.token);
-  const [match] = await unwrapResponse(api.GET('/areas', { params: { query: DEMO_AREA_CENTER } }));
-  if (!match) {
-    throw new Error('GET /areas returned no area');
-  }
-  const features = parseFeatures(await fetchFeaturesGeoJson(api, match.area.id));
+  const { area, features } = await fetchResort(createSeedClient(API_URL, user.token));
 
   function getFeature(name: string) {
     const feature = features.find(({ properties }) => properties.name === name);
@@ -37,7 +29,7 @@ export async function loadPlannerArea(user: TestUser) {
     await phone.pressMap([sum(segment, ([lon]) => lon) / 2, sum(segment, ([, lat]) => lat) / 2]);
   }
 
-  return { path: `/planner/${match.area.id}`, getFeature, pressFeature };
+  return { path: `/planner/${area.id}`, getFeature, pressFeature };
 }
 
 export async function saveRoute(phone: Phone, name: string) {

@@ -2,6 +2,7 @@ import { expect, test } from '../support/fixtures';
 import { waitForMap } from '../support/map';
 import { loadPlannerArea, saveRoute } from '../support/planner';
 import { grantPro } from '../support/pro';
+import { startRecording } from '../support/recording';
 
 test('Route planner: tap in order @check-12', async ({ openPhone, user }) => {
   const { path, pressFeature } = await loadPlannerArea(user);
@@ -37,6 +38,15 @@ test('Route planner: tap in order @check-12', async ({ openPhone, user }) => {
   await phone.pressButton(t('planner.closeRoute'));
   await expect(phone.getText(t('planner.saved.backup.synced'))).toBeVisible();
   await phone.captureScreen('planner-saved-list');
+
+  await phone.pressButton(t('common.back'));
+  await waitForMap(phone.page);
+  await startRecording(phone);
+  await phone.pressButton(t('planner.follow.select'));
+  await phone.captureScreen('planner-follow-select');
+  await phone.pressButton(/Panorama – Larch/);
+  await expect(phone.getButton(t('planner.follow.hide'))).toBeVisible();
+  await phone.captureScreen('planner-follow');
 });
 
 test('Route planner: find a way @check-12', async ({ openPhone, user }) => {

@@ -7,6 +7,7 @@ import { navigateBack } from '@features/common/navigateBack';
 import { Screen, ScreenScrollView } from '@features/common/Screen';
 import { useAreaMap, type AreaMap } from '@features/skiMap/useAreaMap';
 import { Banner } from '@ui/components/Banner';
+import { Button } from '@ui/components/Button';
 import { IconButton } from '@ui/components/IconButton';
 import { SegmentedControl } from '@ui/components/SegmentedControl';
 
@@ -21,6 +22,20 @@ import { PLANNER_MODES, usePlanner } from './usePlanner';
 import { usePlannerMap } from './usePlannerMap';
 
 const COLLAPSED_FRACTIONS = { manual: 0.5, search: 0.6 };
+
+function ProNotice(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Banner icon="lock-outline" message={t('planner.locked.message')} />
+      <Button
+        label={t('planner.locked.action')}
+        variant="accent"
+        onPress={() => router.navigate('/paywall')}
+      />
+    </>
+  );
+}
 
 function AreaPlanner({
   areaMap,
@@ -66,11 +81,7 @@ function AreaPlanner({
           onChange={planner.setMode}
         />
       ) : (
-        <Banner
-          icon="lock-outline"
-          message={t('planner.locked.message')}
-          action={{ label: t('planner.locked.action'), onPress: () => router.navigate('/paywall') }}
-        />
+        <ProNotice />
       )}
       {isManual ? <DraftPanel planner={planner} /> : <FinderPanel planner={planner} />}
       <UnsavedChangesGuard isEnabled={draft.hasUnsavedChanges} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Dialog } from '@features/common/dialogs/Dialog';
 import { LoadingState } from '@features/common/LoadStates';
@@ -20,6 +21,8 @@ import { useSavedRoutes } from '../saved/useSavedRoutes';
 import type { Planner } from '../usePlanner';
 import type { DraftEditor } from './useDraftEditor';
 
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 780;
+
 function FailedConnectionDialog({ editor }: { editor: DraftEditor }): ReactNode {
   const { t } = useTranslation();
   const { failedConnection, connectStep, dismissFailedConnection } = editor;
@@ -39,12 +42,13 @@ function FailedConnectionDialog({ editor }: { editor: DraftEditor }): ReactNode 
 function EmptyDraft({ planner }: { planner: Planner }): ReactNode {
   const { t } = useTranslation();
   const savedRoutes = useSavedRoutes(planner.area.id);
+  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   const title = t('planner.emptyTitle');
   const message = t('planner.emptyMessage');
   if (planner.isPro && planner.editor === null) {
     return <LoadingState blockHeights={[64, 64, 64]} />;
   }
-  if (savedRoutes.length === 0) {
+  if (savedRoutes.length === 0 && hasRoomForIllustration) {
     return planner.isPro && <EmptyState icon="gesture-tap" title={title} message={message} />;
   }
   return (
@@ -56,7 +60,9 @@ function EmptyDraft({ planner }: { planner: Planner }): ReactNode {
           leading={<IconBadge icon="gesture-tap" size={56} />}
         />
       )}
-      <SavedRouteList routes={savedRoutes} onOpen={planner.openSavedRoute} />
+      {savedRoutes.length > 0 && (
+        <SavedRouteList routes={savedRoutes} onOpen={planner.openSavedRoute} />
+      )}
     </Column>
   );
 }

@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: touchTargets.standard - 2 * spacing.xs,
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.sm,
   },
   label: { flexShrink: 1 },

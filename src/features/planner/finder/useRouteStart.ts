@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { getDistanceM } from '@core/geo/distance';
 import type { LatLon } from '@core/geo/types';
 import { useAction } from '@features/common/useAction';
+import { useThrottledPosition } from '@features/common/useThrottledPosition';
 import { useCurrentPosition } from '@features/recording/useCurrentPosition';
 
 /** A smaller movement of the skier does not repeat the search. */
@@ -25,15 +25,8 @@ export function useRouteStart(): RouteStart {
   const { position: skierPosition, requestPosition } = useCurrentPosition();
   const [source, setSource] = useState<RouteStart['source']>('skier');
   const [mapPosition, setMapPosition] = useState<LatLon | null>(null);
-  const [sampledPosition, setSampledPosition] = useState<LatLon | null>(null);
+  const sampledPosition = useThrottledPosition(skierPosition, MIN_MOVEMENT_M);
   const [missingStatus, setMissingStatus] = useState<MissingStartStatus>('needsStart');
-
-  if (
-    skierPosition &&
-    (sampledPosition === null || getDistanceM(sampledPosition, skierPosition) >= MIN_MOVEMENT_M)
-  ) {
-    setSampledPosition(skierPosition);
-  }
 
   const locateSkier = useAction(async () => {
     setSource('skier');
