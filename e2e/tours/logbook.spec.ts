@@ -32,6 +32,8 @@ test('Logbook, season, pistes and records @check-12', async ({ openPhone, user }
   await phone.captureScreen('pistes-skied');
 
   await phone.toggleSheet();
+  await phone.captureScreen('pistes-skied-list');
+
   await phone.getText(phone.t('feature.difficulty.advanced')).click();
   await expect(phone.getButton(phone.t('common.close'))).toBeVisible();
   await phone.captureScreen('pistes-skied-selection');
