@@ -15,9 +15,9 @@ test('pressing a piste highlights it and shows its details', async ({ phone, use
   await expect(phone.getText('Mount Firn')).toBeVisible();
   await expect.poll(() => countRenderedFeatures(phone.page, 'pistes')).toBeGreaterThan(0);
 
-  await phone.pressMap(await fetchFeatureCoordinate(user, 'Valley Downhill'));
+  await phone.pressMap(await fetchFeatureCoordinate(user, 'Raven'));
 
-  await expect(phone.getText('Valley Downhill')).toBeVisible();
+  await expect(phone.getText('Raven')).toBeVisible();
   expect(await countRenderedFeatures(phone.page, 'bands')).toBeGreaterThan(0);
 });
 

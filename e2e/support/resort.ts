@@ -7,7 +7,10 @@ import type { TestUser } from './fixtures';
 import { API_URL } from './urls';
 
 /** The position of a hut or restaurant of the demo resort, or the middle of a piste or lift. */
-export async function fetchFeatureCoordinate({ token }: TestUser, name: string): Promise<Coordinate> {
+export async function fetchFeatureCoordinate(
+  { token }: TestUser,
+  name: string,
+): Promise<Coordinate> {
   const { features } = await fetchResort(createSeedClient(API_URL, token));
   const vertices = features
     .filter(({ properties }) => properties.name === name)

@@ -4,7 +4,7 @@ import type { Phone } from '../support/phone';
 import { grantPro } from '../support/pro';
 import { fetchFeatureCoordinate } from '../support/resort';
 
-const FEATURE_NAMES = { piste: 'Valley Downhill', lift: 'Larch Chair', hut: 'Summit Refuge' };
+const FEATURE_NAMES = { piste: 'Golden Larch', lift: 'Saddle Express', hut: 'Larch Lodge' };
 
 async function waitForPistes({ page }: Phone) {
   await expect.poll(() => countRenderedFeatures(page, 'pistes')).toBeGreaterThan(0);
@@ -16,7 +16,11 @@ test('Map, features and layers @check-12', async ({ phone, user }) => {
   await phone.captureScreen('map');
 
   for (const [kind, name] of Object.entries(FEATURE_NAMES)) {
-    await phone.pressMap(await fetchFeatureCoordinate(user, name));
+    const [lon, lat] = await fetchFeatureCoordinate(user, name);
+    // Zooms in beside the feature, because a small screen's overview is too dense to press.
+    await phone.setDevSettings({ position: { lat, lon: lon + 0.002 } });
+    await phone.pressButton(t('map.locate'));
+    await phone.pressMap([lon, lat]);
     await expect(phone.getText(name)).toBeVisible();
     await phone.captureScreen(`map-${kind}`);
     await phone.pressButton(t('common.close'));
@@ -69,7 +73,10 @@ test('Map without a position or an area @check-12', async ({ openPhone, user }) 
   await expect(phone.getText(t('emergency.noPosition'))).toBeVisible();
   await phone.captureScreen('emergency-no-position');
 
-  await phone.setDevSettings({ foregroundPermission: 'granted', position: { lat: 45.5, lon: 15.2 } });
+  await phone.setDevSettings({
+    foregroundPermission: 'granted',
+    position: { lat: 45.5, lon: 15.2 },
+  });
   await phone.restartApp();
   await expect(phone.getText(t('map.noAreaTitle'))).toBeVisible();
   await phone.captureScreen('map-no-area');

@@ -1,5 +1,6 @@
 import { createRegionAround } from '@core/area/mapRegion';
 import { getCenter } from '@core/geo/boundingBox';
+import { CACHE_FALLBACK_TIMEOUT_MS } from '@data/api/cacheFallback';
 import { createTestPhone, launchSignedIn } from '@test/createTestPhone';
 import { buildArea } from '@test/factories/areas';
 
@@ -134,6 +135,21 @@ test('a late reply does not replace a newer selection', async () => {
   await lookup;
 
   expect(getState().selection.area).toEqual(HOME_AREA);
+});
+
+test('a slow reply replaces the result from the cache', async () => {
+  const { getState, server, areaData } = await setUpWithLastArea();
+  const uncachedArea = areaData.addArea(buildArea({ id: 'city', bbox: [14.4, 46, 14.6, 46.1] }));
+  const heldReply = server.failures.holdNextReply(/GET \/areas$/);
+  void getState().centerOnPosition(CITY_POSITION);
+  const releaseReply = await heldReply;
+  await jest.advanceTimersByTimeAsync(CACHE_FALLBACK_TIMEOUT_MS);
+  expect(getState().selection).toMatchObject({ type: 'empty', isFromCache: true });
+
+  releaseReply();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getState().selection.area).toEqual(uncachedArea);
 });
 
 test('finds a cached area at the position while offline', async () => {

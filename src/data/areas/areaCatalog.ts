@@ -2,6 +2,7 @@ import { intersectsBounds } from '@core/area/areaGeometry';
 import { filterAreasByName, rankAreasByDistance, splitSearchWords } from '@core/area/areaSearch';
 import type { MapLayers } from '@core/area/mapLayers';
 import type { AreaMatch, AreaSearchResult, MapFeature, SkiArea } from '@core/area/types';
+import { logUnexpectedError } from '@core/errors/logUnexpectedError';
 import type { BoundingBox, LatLon } from '@core/geo/types';
 import type { AccountContext } from '@data/accountContext';
 import { resolveWithFallback } from '@data/api/cacheFallback';
@@ -15,6 +16,9 @@ import { createFeatureCache } from './featureCache';
 const POSITION_DECIMAL_COUNT = 3;
 /** About 10 km: the bounds of a recording can be someone's home. */
 const BBOX_STEPS_PER_DEGREE = 10;
+
+/** Receives the server's result when it arrives after the search has answered from the cache. */
+type LateResultListener = (result: AreaSearchResult) => void;
 
 /**
  * `getArea`, `getFeatures` and `getMapLayers` send a request only when nothing is cached; the
@@ -32,8 +36,12 @@ export interface AreaCatalog {
   /** Always asks the server, so an empty result means that no area is there. */
   findAreasInBounds(bbox: BoundingBox): Promise<SkiArea[]>;
   findCachedAreasInBounds(bbox: BoundingBox): Promise<SkiArea[]>;
-  findNearestAreas(position: LatLon): Promise<AreaSearchResult>;
-  searchAreas(query: string, position: LatLon | null): Promise<AreaSearchResult>;
+  findNearestAreas(position: LatLon, onLateResult?: LateResultListener): Promise<AreaSearchResult>;
+  searchAreas(
+    query: string,
+    position: LatLon | null,
+    onLateResult?: LateResultListener,
+  ): Promise<AreaSearchResult>;
   /** Most recent first. */
   getRecentAreas(): Promise<SkiArea[]>;
   addRecentArea(areaId: string): Promise<void>;
@@ -78,12 +86,20 @@ export function createAreaCatalog({ api, services, userId }: AccountContext): Ar
     return matches;
   }
 
-  function findMatches(filter: AreaFilter, cachedMatches: AreaMatch[]): Promise<AreaSearchResult> {
+  async function findMatches(
+    filter: AreaFilter,
+    cachedMatches: AreaMatch[],
+    onLateResult?: LateResultListener,
+  ): Promise<AreaSearchResult> {
     const request = downloadMatches(filter).then((matches) => ({ matches, isFromCache: false }));
-    return resolveWithFallback(request, {
+    const result = await resolveWithFallback(request, {
       fallback: { matches: cachedMatches, isFromCache: true },
       hasCachedData: cachedMatches.length > 0,
     });
+    if (result.isFromCache) {
+      request.then(onLateResult, logUnexpectedError);
+    }
+    return result;
   }
 
   async function refreshMapLayers(): Promise<MapLayers> {
@@ -116,17 +132,21 @@ export function createAreaCatalog({ api, services, userId }: AccountContext): Ar
       return matches.map(({ area }) => area).filter((area) => intersectsBounds(area, bbox));
     },
 
-    async findNearestAreas(position) {
+    async findNearestAreas(position, onLateResult) {
       const cachedMatches = rankAreasByDistance(await repository.getAreas(), position);
-      return findMatches(roundPosition(position), cachedMatches);
+      return findMatches(roundPosition(position), cachedMatches, onLateResult);
     },
 
-    async searchAreas(query, position) {
+    async searchAreas(query, position, onLateResult) {
       if (splitSearchWords(query).length === 0) {
         return { matches: [], isFromCache: false };
       }
       const cachedMatches = filterAreasByName(await repository.getAreas(), query, position);
-      return findMatches({ query, ...(position && roundPosition(position)) }, cachedMatches);
+      return findMatches(
+        { query, ...(position && roundPosition(position)) },
+        cachedMatches,
+        onLateResult,
+      );
     },
 
     async getMapLayers() {

@@ -7,6 +7,7 @@ type ResultListener = (result: AreaSearchResult) => void | Promise<void>;
 
 /** Runs one lookup at a time: a new one discards the result of the previous one. */
 interface NearestAreaLookup {
+  /** After a result from the cache, `onResult` is called again when the server answers. */
   startRequest(position: LatLon, onResult: ResultListener): Promise<void>;
   cancelRequest(): void;
   /** Repeats the last lookup unless the server has answered it or it was canceled. */
@@ -22,11 +23,15 @@ export function createNearestAreaLookup(
   async function startRequest(position: LatLon, onResult: ResultListener): Promise<void> {
     const request = { position, onResult };
     pendingRequest = request;
-    const result = await areaCatalog.findNearestAreas(position);
-    if (pendingRequest === request && !signal.aborted) {
-      pendingRequest = result.isFromCache ? request : null;
-      await onResult(result);
+
+    async function deliverResult(result: AreaSearchResult): Promise<void> {
+      if (pendingRequest === request && !signal.aborted) {
+        pendingRequest = result.isFromCache ? request : null;
+        await onResult(result);
+      }
     }
+
+    await deliverResult(await areaCatalog.findNearestAreas(position, deliverResult));
   }
 
   return {

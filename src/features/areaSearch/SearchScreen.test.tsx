@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { CACHE_FALLBACK_TIMEOUT_MS } from '@data/api/cacheFallback';
 import { createTestPhone } from '@test/createTestPhone';
 import { buildArea } from '@test/factories/areas';
 import { renderApp } from '@test/renderApp';
@@ -55,6 +56,19 @@ test('searches the cached areas while offline', async () => {
 
   expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Großer Kogel/ })).toBeOnTheScreen();
+});
+
+test('a slow reply replaces the cached results', async () => {
+  const { areaData, server } = await openSearch();
+  areaData.addArea(buildArea({ id: 'uncached', name: 'Kleiner Kogel' }));
+  const heldReply = server.failures.holdNextReply(/GET \/areas$/);
+  await userEvent.paste(screen.getByRole('searchbox'), 'kogel');
+  await screen.findByText(/^No connection/, {}, { timeout: 2 * CACHE_FALLBACK_TIMEOUT_MS });
+  const releaseReply = await heldReply;
+
+  releaseReply();
+
+  expect(await screen.findByText('Kleiner Kogel')).toBeOnTheScreen();
 });
 
 test('asks for a name when there is nothing to suggest', async () => {

@@ -21,21 +21,25 @@ export function useAreaSearch(query: string, position: LatLon | null): AsyncData
   const { areaCatalog } = useAccount();
   const { network } = useServices();
   const debouncedQuery = useDebouncedText(query);
+  const [lateResultsByQuery, setLateResultsByQuery] = useState(new Map<string, AreaSearchResult>());
   const search = useAsyncData(
     useCallback(
-      () => areaCatalog.searchAreas(debouncedQuery, position),
+      () =>
+        areaCatalog.searchAreas(debouncedQuery, position, (lateResult) =>
+          setLateResultsByQuery((results) => new Map(results).set(debouncedQuery, lateResult)),
+        ),
       [areaCatalog, debouncedQuery, position],
     ),
   );
-  const { data, reload } = search;
-  const [previousResult, setPreviousResult] = useState(data);
-  if (data && data !== previousResult) {
-    setPreviousResult(data);
+  const { reload } = search;
+  const result = lateResultsByQuery.get(debouncedQuery) ?? search.data;
+  const [previousResult, setPreviousResult] = useState(result);
+  if (result && result !== previousResult) {
+    setPreviousResult(result);
   }
 
   useEffect(() => network.subscribe((isOnline) => isOnline && reload()), [network, reload]);
 
-  return search.status === 'loading' && previousResult?.matches.length
-    ? { status: 'success', data: previousResult, reload }
-    : search;
+  const data = result ?? (previousResult?.matches.length ? previousResult : undefined);
+  return data && search.status !== 'error' ? { status: 'success', data, reload } : search;
 }

@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { createTestPhone, launchSignedIn } from '@test/createTestPhone';
 import { buildArea } from '@test/factories/areas';
@@ -19,6 +20,8 @@ function createPhone({ position = { lat: 46, lon: 14 }, features = FEATURES } = 
   phone.services.location.setPosition(position);
   return phone;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('area sheet', () => {
   test('describes the area that the skier is in', async () => {
@@ -144,6 +147,28 @@ describe('feature sheet', () => {
     await userEvent.press(screen.getByRole('button', { name: 'Close' }));
 
     expect(screen.queryByTestId('overlay-bands')).not.toBeOnTheScreen();
+  });
+
+  test("Android's back button closes the sheet", async () => {
+    await renderApp('/', createPhone());
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await userEvent.press(await screen.findByTestId('feature-hut-1'));
+    const pressBackButton = addListener.mock.lastCall?.[1];
+
+    act(() => void pressBackButton?.({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(screen.getByRole('heading', { name: 'Test Mountain' })).toBeOnTheScreen();
+  });
+
+  test('"Find a way here" opens the planner with the feature as its destination', async () => {
+    const phone = createPhone();
+    phone.billingData.grantPro(phone.user.id);
+    await openFeature('hut-1', phone);
+
+    await userEvent.press(screen.getByRole('button', { name: /Find a way here/ }));
+
+    expect(await screen.findByText('Summit Express')).toBeOnTheScreen();
   });
 
   test('"Find a way here" opens the paywall for a free user', async () => {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { isRequestError } from '@core/errors/requestErrors';
+import { logUnexpectedError } from '@core/errors/logUnexpectedError';
 import { useAccount } from '@features/common/appContext';
 import type { AsyncData } from '@features/common/useAsyncData';
 import { useIsOnline } from '@features/common/useIsOnline';
@@ -17,12 +17,7 @@ export function useRefreshedAreaMap(areaId: string | null): AsyncData<AreaMap | 
 
   useEffect(() => {
     if (areaId !== null && status === 'success' && isOnline && isVisible) {
-      areaCatalog.refreshArea(areaId).then(reload, (error: unknown) => {
-        // After a request error the cached map stays in use.
-        if (!isRequestError(error)) {
-          console.error(error);
-        }
-      });
+      areaCatalog.refreshArea(areaId).then(reload, logUnexpectedError);
     }
   }, [areaCatalog, areaId, status, isOnline, isVisible, reload]);
 
