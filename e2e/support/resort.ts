@@ -17,9 +17,11 @@ export async function fetchFeatureCoordinate(
     .flatMap((feature) =>
       isLineFeature(feature) ? feature.geometry.coordinates : [feature.geometry.coordinates],
     );
-  const vertex = vertices[Math.floor(vertices.length / 2)];
-  if (!vertex) {
+  const middleIndex = (vertices.length - 1) / 2;
+  const start = vertices[Math.floor(middleIndex)];
+  const end = vertices[Math.ceil(middleIndex)];
+  if (!start || !end) {
     throw new Error(`The demo resort has no feature with name=${name}`);
   }
-  return [vertex[0], vertex[1]];
+  return [(start[0] + end[0]) / 2, (start[1] + end[1]) / 2];
 }

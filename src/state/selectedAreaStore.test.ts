@@ -3,6 +3,7 @@ import { getCenter } from '@core/geo/boundingBox';
 import { CACHE_FALLBACK_TIMEOUT_MS } from '@data/api/cacheFallback';
 import { createTestPhone, launchSignedIn } from '@test/createTestPhone';
 import { buildArea } from '@test/factories/areas';
+import { buildLift, buildPiste } from '@test/factories/mapFeatures';
 
 const HOME_AREA = buildArea();
 const CANADIAN_AREA = buildArea({ id: 'canadian', country: 'CA', bbox: [-123, 50, -122.9, 50.1] });
@@ -93,6 +94,31 @@ test('panning to another area selects it and leaves the camera', async () => {
     selection: { area: CANADIAN_AREA },
     cameraTarget: { bounds: HOME_AREA.bbox },
   });
+});
+
+test('fits the camera to the pistes without the access lift', async () => {
+  const { getState } = await setUp();
+  const accessLift = buildLift({
+    coordinates: [
+      [13.95, 45.95, 600],
+      [14, 46, 1700],
+    ],
+  });
+  await getState().openArea(HOME_AREA);
+
+  getState().fitCameraToPistes([buildPiste(), accessLift]);
+
+  expect(getState().cameraTarget).toEqual({ bounds: [14, 46, 14, 46.01] });
+});
+
+test('features that load after a pan leave the camera', async () => {
+  const { getState } = await setUp();
+  await getState().openArea(HOME_AREA);
+  await getState().browseRegion(createRegionAround(HOME_POSITION));
+
+  getState().fitCameraToPistes([buildPiste()]);
+
+  expect(getState().cameraTarget).toEqual({ bounds: HOME_AREA.bbox });
 });
 
 test('panning within the selected area sends no request', async () => {

@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getDefaultPosition } from '@core/area/defaultPosition';
+import { getPistes } from '@core/area/features';
 import { createRegionAround, selectAreaInRegion, type MapRegion } from '@core/area/mapRegion';
-import type { AreaMatch, AreaSearchResult, SkiArea } from '@core/area/types';
-import { containsPosition } from '@core/geo/boundingBox';
+import type { AreaMatch, AreaSearchResult, MapFeature, SkiArea } from '@core/area/types';
+import { containsPosition, getBoundingBox } from '@core/geo/boundingBox';
 import { toCoordinate } from '@core/geo/distance';
 import type { LatLon } from '@core/geo/types';
 import type { AccountContext } from '@data/accountContext';
@@ -26,6 +27,11 @@ interface SelectedAreaState {
   selection: AreaSelection;
   cameraTarget: CameraTarget | null;
   openArea(area: SkiArea): Promise<void>;
+  /**
+   * Narrows the camera from the area's `bbox` to its pistes, unless the user has moved the map. The
+   * `bbox` includes access lifts, which can be several times longer than the pistes.
+   */
+  fitCameraToPistes(features: readonly MapFeature[]): void;
   /** Selects the area in the region that the user has panned to. The camera stays. */
   browseRegion(region: MapRegion): Promise<void>;
   centerOnPosition(position: LatLon): Promise<void>;
@@ -50,6 +56,7 @@ export async function loadSelectedAreaStore(
   const [lastArea] = await areaCatalog.getRecentAreas();
   /** Whether the user has chosen a view since the app entered the foreground. */
   let isBrowsing = false;
+  let isCameraOnAreaBbox = lastArea !== undefined;
 
   const store = createStore<SelectedAreaState>(() => ({
     selection: lastArea ? { type: 'selected', area: lastArea } : { type: 'loading', area: null },
@@ -61,6 +68,17 @@ export async function loadSelectedAreaStore(
       isBrowsing = true;
       lookup.cancelRequest();
       return showArea(area);
+    },
+    fitCameraToPistes(features) {
+      if (isCameraOnAreaBbox) {
+        isCameraOnAreaBbox = false;
+        const bounds = getBoundingBox(
+          getPistes(features).flatMap(({ geometry }) => geometry.coordinates),
+        );
+        if (bounds) {
+          store.setState({ cameraTarget: { bounds } });
+        }
+      }
     },
     centerOnPosition(position) {
       store.setState({ cameraTarget: { center: toCoordinate(position), zoom: POSITION_ZOOM } });
@@ -84,14 +102,14 @@ export async function loadSelectedAreaStore(
     return selectAreaInRegion(region, areas, getSelectedArea());
   }
 
-  function setSelectedArea(area: SkiArea): Promise<void> {
-    store.setState({ selection: { type: 'selected', area } });
-    return areaCatalog.addRecentArea(area.id);
+  function showAreaBbox(type: 'selected' | 'suggested', area: SkiArea): void {
+    isCameraOnAreaBbox = true;
+    store.setState({ selection: { type, area }, cameraTarget: { bounds: area.bbox } });
   }
 
   function showArea(area: SkiArea): Promise<void> {
-    store.setState({ cameraTarget: { bounds: area.bbox } });
-    return setSelectedArea(area);
+    showAreaBbox('selected', area);
+    return areaCatalog.addRecentArea(area.id);
   }
 
   function showOverview(position: LatLon, result: AreaSearchResult): void {
@@ -103,6 +121,7 @@ export async function loadSelectedAreaStore(
 
   async function browseRegion(region: MapRegion): Promise<void> {
     isBrowsing = true;
+    isCameraOnAreaBbox = false;
     if (isInSelectedArea(region.center)) {
       lookup.cancelRequest();
       return;
@@ -110,7 +129,8 @@ export async function loadSelectedAreaStore(
     await lookup.startRequest(region.center, async (result) => {
       const area = findArea(region, result);
       if (area) {
-        await setSelectedArea(area);
+        store.setState({ selection: { type: 'selected', area } });
+        await areaCatalog.addRecentArea(area.id);
       } else {
         store.setState({ selection: createEmptySelection(result) });
       }
@@ -139,10 +159,7 @@ export async function loadSelectedAreaStore(
     await lookup.startRequest(position, (result) => {
       const area = result.matches[0]?.area;
       if (area) {
-        store.setState({
-          selection: { type: 'suggested', area },
-          cameraTarget: { bounds: area.bbox },
-        });
+        showAreaBbox('suggested', area);
       } else {
         showOverview(position, result);
       }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { toLatLon } from '@core/geo/distance';
@@ -16,12 +16,20 @@ import { useOwnPosition } from './useOwnPosition';
 import { useRefreshedAreaMap } from './useRefreshedAreaMap';
 
 export function MapScreen(): ReactNode {
-  const { selection, cameraTarget, browseRegion } = useStore(useAccount().selectedAreaStore);
+  const { selection, cameraTarget, browseRegion, fitCameraToPistes } = useStore(
+    useAccount().selectedAreaStore,
+  );
   const { position, locateUser, isLocationOff, dismissLocationOff } = useOwnPosition();
   const areaMap = useRefreshedAreaMap(selection.area?.id ?? null);
   const area = areaMap.data?.area ?? selection.area;
   const features = areaMap.data?.features;
   const { detail, highlight, selectFeature } = useFeatureSelection(features);
+
+  useEffect(() => {
+    if (cameraTarget && features) {
+      fitCameraToPistes(features);
+    }
+  }, [cameraTarget, features, fitCameraToPistes]);
 
   function handleViewportChange({ center, bounds, isUserInteraction }: MapViewport): void {
     if (isUserInteraction) {
