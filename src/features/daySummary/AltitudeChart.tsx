@@ -1,3 +1,4 @@
+import { min } from 'd3-array';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,7 @@ import type { IntervalKind, TimeRange } from '@core/track/types';
 import { getAltitudeSeries } from '@core/track/views/timeline';
 import type { TrackView } from '@core/track/views/trackView';
 import { useFormatter } from '@features/common/useFormatter';
-import { AreaChart, type ChartScales } from '@ui/charts/AreaChart';
+import { AreaChart, type ChartScales, type ChartSeries } from '@ui/charts/AreaChart';
 import { useColors } from '@ui/theme';
 import { mapColors, type Colors } from '@ui/tokens';
 
@@ -24,6 +25,20 @@ export function getIntervalColors(colors: Colors): Record<IntervalKind, string> 
   };
 }
 
+function buildChartSeries(view: TrackView, colors: Colors): ChartSeries[] {
+  const intervalColors = getIntervalColors(colors);
+  const altitudeSeries = getAltitudeSeries(view);
+  const minAltM = min(altitudeSeries, ({ points }) => min(points, ({ altM }) => altM)) ?? 0;
+  return altitudeSeries.map(({ kind, points, startT, endT }) => ({
+    color: intervalColors[kind],
+    // An interval without altitudes lies on the baseline, so the time axis still covers it.
+    points:
+      points.length > 0
+        ? points.map(({ t, altM }) => ({ x: t, y: altM }))
+        : [startT, endT].map((x) => ({ x, y: minAltM })),
+  }));
+}
+
 function SignalGapBand({ gap, scales }: { gap: TimeRange; scales: ChartScales }): ReactNode {
   const colors = useColors();
   const left = scales.xScale(gap.startT);
@@ -33,10 +48,7 @@ function SignalGapBand({ gap, scales }: { gap: TimeRange; scales: ChartScales })
       style={[
         styles.gap,
         { left, width: scales.xScale(gap.endT) - left, height },
-        {
-          backgroundColor: colors.warningContainer,
-          borderColor: getIntervalColors(colors).signalGap,
-        },
+        { backgroundColor: colors.warningContainer },
       ]}
     />
   );
@@ -52,17 +64,7 @@ export function AltitudeChart({ view, renderOverlay }: AltitudeChartProps): Reac
   const colors = useColors();
   const formatter = useFormatter();
   const { utcOffsetMin } = useOpenedDay().day;
-  const series = useMemo(() => {
-    const altitudeSeries = getAltitudeSeries(view);
-    const hasAltitudes = altitudeSeries.some(({ points }) => points.length > 0);
-    return altitudeSeries.map(({ kind, points, startT, endT }) => ({
-      color: getIntervalColors(colors)[kind],
-      // A level line keeps a track without altitudes scrubbable and trimmable.
-      points: hasAltitudes
-        ? points.map((point) => ({ x: point.t, y: point.altM }))
-        : [startT, endT].map((x) => ({ x, y: 0 })),
-    }));
-  }, [view, colors]);
+  const series = useMemo(() => buildChartSeries(view, colors), [view, colors]);
 
   return (
     <AreaChart
@@ -84,4 +86,4 @@ export function AltitudeChart({ view, renderOverlay }: AltitudeChartProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ gap: { position: 'absolute', top: 0, borderBottomWidth: 3 } });
+const styles = StyleSheet.create({ gap: { position: 'absolute', top: 0 } });

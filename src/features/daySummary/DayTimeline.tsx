@@ -80,7 +80,7 @@ function DurationLegend({ intervals }: { intervals: readonly TrackInterval[] }):
 }
 
 export function DayTimeline({ cursorStore }: { cursorStore: CursorStore }): ReactNode {
-  const { analysis, view } = useOpenedDay();
+  const { analysis, points, view } = useOpenedDay();
   const { collapse } = useBottomSheet();
 
   // An expanded sheet would cover the replay.
@@ -96,7 +96,7 @@ export function DayTimeline({ cursorStore }: { cursorStore: CursorStore }): Reac
 
   return (
     analysis.intervals.length > 0 && (
-      <Column gap="xs" style={styles.timeline}>
+      <Column gap="xs" style={points.status !== 'error' && styles.timeline}>
         {view ? (
           <AltitudeChart
             view={view}

@@ -76,11 +76,11 @@ test('steps to the previous run, which is the first', async () => {
 });
 
 test('an excluded run is listed as not counted on its day', async () => {
-  await openRun(0);
+  await openRun(0, { points: buildTrack([buildDescent()]) });
 
   await excludeOpenRun();
 
-  expect(screen.getByText('Not counted: 1 run')).toBeOnTheScreen();
+  expect(screen.getByText('Not counted: 1 run (300 m)')).toBeOnTheScreen();
 });
 
 test('an excluded run returns after Undo', async () => {

@@ -25,6 +25,7 @@ function RunDetail({ run }: { run: Run }): ReactNode {
       view={view}
       trackLines={trackLines}
       bounds={bounds}
+      collapsedFraction={0.66}
       cursorStore={cursorStore}
       actions={<RunActions key={run.startT} run={run} />}
     >

@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { MS_PER_SECOND } from '@core/time/constants';
@@ -16,7 +16,8 @@ import { Column, Row } from '@ui/components/Layout';
 import { useColors } from '@ui/theme';
 import { mapColors, radii } from '@ui/tokens';
 
-const CHART_HEIGHT = 128;
+/** A share of the window, so that the chart and its map marker both fit on a small phone. */
+const CHART_HEIGHT_FRACTION = 0.15;
 
 interface SpeedSeriesProps {
   speedPoints: readonly SpeedPoint[];
@@ -84,6 +85,7 @@ export function SpeedChart({
 }: SpeedSeriesProps & { run: Run }): ReactNode {
   const { t } = useTranslation();
   const color = useColors().track;
+  const height = Math.round(useWindowDimensions().height * CHART_HEIGHT_FRACTION);
   const { units, formatTimer, formatCount } = useFormatter();
   const series = useMemo(() => {
     const points = speedPoints.map((point) => ({
@@ -105,7 +107,7 @@ export function SpeedChart({
         startsAtZero
         label={t('run.speedChart')}
         series={series}
-        height={CHART_HEIGHT}
+        height={height}
         formatX={(timestamp) => formatTimer((timestamp - run.startT) / MS_PER_SECOND).text}
         formatY={(speed) => formatCount(speed).text}
         renderOverlay={(scales) => (

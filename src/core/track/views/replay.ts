@@ -1,4 +1,5 @@
 import type { IntervalKind, TrackInterval } from '../types';
+import { endTimeBisector } from './timeline';
 
 /** Recorded time per unit of playback time. A full ski day replays in one to two minutes. */
 const PLAYBACK_RATES: Record<IntervalKind, number> = {
@@ -15,7 +16,7 @@ export function advanceReplayTime(
   t: number,
   playbackMs: number,
 ): number | null {
-  const interval = intervals.find(({ endT }) => endT > t);
+  const interval = intervals[endTimeBisector.right(intervals, t)];
   if (!interval) return null;
   const advancedT = Math.max(t, interval.startT) + playbackMs * PLAYBACK_RATES[interval.kind];
   return Math.min(advancedT, interval.endT);

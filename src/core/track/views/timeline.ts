@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { bisector, sum } from 'd3-array';
 
 import { MS_PER_SECOND } from '@core/time/constants';
 
@@ -7,6 +7,8 @@ import type { IntervalKind, TimeRange, TrackInterval } from '../types';
 import type { TrackView } from './trackView';
 
 const TARGET_POINT_COUNT = 400;
+
+export const endTimeBisector = bisector(({ endT }: TimeRange) => endT);
 
 export interface AltitudePoint {
   t: number;
@@ -68,5 +70,6 @@ export function getKindAtTime(
   intervals: readonly TrackInterval[],
   t: number,
 ): IntervalKind | 'paused' {
-  return intervals.find(({ startT, endT }) => startT <= t && t <= endT)?.kind ?? 'paused';
+  const interval = intervals[endTimeBisector.left(intervals, t)];
+  return interval && interval.startT <= t ? interval.kind : 'paused';
 }

@@ -22,7 +22,7 @@ describe('a drive', () => {
   });
 
   test('is listed as not counted', () => {
-    expect(screen.getByText('Not counted: 1 drive')).toBeOnTheScreen();
+    expect(screen.getByText('Not counted: 1 drive (5.0 km)')).toBeOnTheScreen();
   });
 
   test('has its reason under Review', async () => {
