@@ -59,14 +59,21 @@ function AltitudeCursor({ view, scales, cursorStore }: AltitudeCursorProps): Rea
 
 function DurationLegend({ intervals }: { intervals: readonly TrackInterval[] }): ReactNode {
   const { t } = useTranslation();
-  const intervalColors = getIntervalColors(useColors());
+  const colors = useColors();
+  const lineColors = getIntervalColors(colors);
+  const fillColors = { ...lineColors, signalGap: colors.warningContainer };
   const formatter = useFormatter();
   const durationsSec = getDurationSecByKind(intervals);
   return (
     <Row style={styles.legend}>
       {LEGEND_KINDS.filter((kind) => durationsSec[kind] > 0).map((kind) => (
         <Row key={kind} gap="xs">
-          <View style={[styles.swatch, { backgroundColor: intervalColors[kind] }]} />
+          <View
+            style={[
+              styles.swatch,
+              { backgroundColor: fillColors[kind], borderColor: lineColors[kind] },
+            ]}
+          />
           <AppText variant="caption" color="textSecondary">
             {t(`day.interval.${kind}`)}{' '}
             <AppText variant="captionStrong">
@@ -117,5 +124,5 @@ const styles = StyleSheet.create({
   // Leaves room for the cursor's tooltip.
   timeline: { marginTop: spacing.lg },
   legend: { flexWrap: 'wrap', columnGap: spacing.md },
-  swatch: { width: 10, height: 10, borderRadius: radii.pill },
+  swatch: { width: 10, height: 10, borderRadius: radii.pill, borderWidth: 1 },
 });

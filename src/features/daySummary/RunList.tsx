@@ -10,14 +10,15 @@ import { useFormatter } from '@features/common/useFormatter';
 import { AppText } from '@ui/components/AppText';
 import { Button } from '@ui/components/Button';
 import { Divider } from '@ui/components/Divider';
-import { FeatureBadge } from '@ui/components/FeatureBadge';
 import { Icon } from '@ui/components/Icon';
 import { IconBadge } from '@ui/components/IconBadge';
 import { Row } from '@ui/components/Layout';
 import { ListRow } from '@ui/components/ListRow';
+import { useIsCompact } from '@ui/theme';
 import { spacing } from '@ui/tokens';
 
 import { useOpenedDay } from './openedDay/openedDayContext';
+import { PisteBadge } from './openedDay/PisteBadge';
 
 /** More than a usual day has. It bounds the first render of an unusually long track. */
 const LAP_PAGE_SIZE = 30;
@@ -25,7 +26,8 @@ const LAP_PAGE_SIZE = 30;
 function RunRow({ run }: { run: Run }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { day, convention } = useOpenedDay();
+  const { day } = useOpenedDay();
+  const isCompact = useIsCompact();
   const pistes = run.pistes.map((piste) => ({ ...piste, kind: 'piste' }) as const);
   const [firstPiste] = pistes;
   const firstAndLastNames = new Set(
@@ -35,8 +37,6 @@ function RunRow({ run }: { run: Run }): ReactNode {
     formatter.formatClockTime(run.startT, day.utcOffsetMin),
     formatter.formatDistance(run.distanceM).text,
     formatter.formatSpeed(run.maxSpeedKmh).text,
-    // Without a number, the badge would show the difficulty by color alone.
-    ...(firstPiste?.ref === null ? [getFeatureTypeLabel(firstPiste, t)] : []),
   ];
   return (
     <ListRow
@@ -47,14 +47,22 @@ function RunRow({ run }: { run: Run }): ReactNode {
           <AppText variant="secondaryStrong" color="textSecondary" style={styles.runNumber}>
             {run.index + 1}
           </AppText>
-          <FeatureBadge feature={firstPiste ?? { kind: 'piste' }} convention={convention} />
+          <PisteBadge piste={firstPiste} />
         </Row>
       }
       trailing={
         <AppText variant="bodyStrong">{formatter.formatHeight(run.verticalM).text}</AppText>
       }
       onPress={() => router.navigate(`/days/${day.id}/runs/${run.index}`)}
-    />
+      hasChevron={!isCompact}
+    >
+      {/* Without a number, the badge would show the difficulty by color alone. */}
+      {firstPiste?.ref === null && (
+        <AppText variant="caption" color="textSecondary">
+          {getFeatureTypeLabel(firstPiste, t)}
+        </AppText>
+      )}
+    </ListRow>
   );
 }
 

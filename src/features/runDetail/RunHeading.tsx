@@ -8,8 +8,8 @@ import type { PisteLabel, Run } from '@core/track/types';
 import { getFeatureName, getFeatureTypeLabel } from '@features/common/featureLabels';
 import { useFormatter } from '@features/common/useFormatter';
 import { useOpenedDay } from '@features/daySummary/openedDay/openedDayContext';
+import { PisteBadge } from '@features/daySummary/openedDay/PisteBadge';
 import { AppText } from '@ui/components/AppText';
-import { FeatureBadge } from '@ui/components/FeatureBadge';
 import { IconButton } from '@ui/components/IconButton';
 import { Column, Row } from '@ui/components/Layout';
 import { useIsCompact } from '@ui/theme';
@@ -20,7 +20,7 @@ function PisteChip({ piste }: { piste: PisteLabel }): ReactNode {
   const feature = { ...piste, kind: 'piste' } as const;
   return (
     <Row accessible gap="sm">
-      <FeatureBadge feature={feature} convention={useOpenedDay().convention} />
+      <PisteBadge piste={piste} />
       <View>
         <AppText variant="secondaryStrong">{getFeatureName(feature, t)}</AppText>
         <AppText variant="caption" color="textSecondary">

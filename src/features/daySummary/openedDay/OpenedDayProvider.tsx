@@ -37,7 +37,6 @@ export function OpenedDayProvider({
     points,
     view,
     areaMap,
-    convention: areaMap?.area.difficultyConvention ?? 'europe',
     async applyEdit(update) {
       const { readDay, applyEdits } = daysStore.getState();
       const storedDay = await readDay(day.id);

@@ -1,6 +1,5 @@
 import { createContext, use } from 'react';
 
-import type { DifficultyConvention } from '@core/area/types';
 import type { DaySummary } from '@core/day/types';
 import type { DayAnalysis, DayEdits, TrackPoint } from '@core/track/types';
 import type { TrackView } from '@core/track/views/trackView';
@@ -16,7 +15,6 @@ export interface OpenedDay {
   view: TrackView | null;
   /** Null outside every area, and while the area's map is unavailable. */
   areaMap: AreaMap | null;
-  convention: DifficultyConvention;
   /** `update` receives the stored edits, which can be newer than those of `analysis`. */
   applyEdit(update: (edits: DayEdits) => DayEdits): Promise<void>;
 }
