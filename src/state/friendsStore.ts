@@ -8,6 +8,7 @@ import type { FriendsSnapshot, Invitation, Skier } from '@core/friends/types';
 import type { AccountContext } from '@data/accountContext';
 import { createFriendApi } from '@data/friends/friendApi';
 import { cacheFriends, readCachedFriends } from '@data/friends/friendsCache';
+import { createProfileSync } from '@data/profile/profileSync';
 
 import type { AccountData } from './accountData';
 import { subscribeToResume } from './subscribeToResume';
@@ -37,7 +38,7 @@ export type FriendsStore = StoreApi<FriendsState>;
 /** Resolves with the cached snapshot, and refreshes it in the background. */
 export async function loadFriendsStore(
   context: AccountContext,
-  { events, profileStore, syncStore }: AccountData,
+  { events, profileStore }: AccountData,
 ): Promise<FriendsStore> {
   const friendApi = createFriendApi(context);
   const cachedSnapshot = await readCachedFriends(context);
@@ -151,8 +152,9 @@ export async function loadFriendsStore(
 
   /** The server refuses invitations until it has the display name from profile setup. */
   async function uploadPendingProfile(): Promise<void> {
-    if (profileStore.getState().backup.state !== 'synced') {
-      await syncStore.getState().syncNow();
+    if (profileStore.getState().backup.state === 'pending') {
+      // Not a sync pass, which would also wait for every track upload.
+      await createProfileSync(context).pushRecord(context.userId);
     }
   }
 
