@@ -14,12 +14,12 @@ import {
 } from '@core/trackFile/limits';
 import { useAccount } from '@features/common/appContext';
 import { useFormatter } from '@features/common/useFormatter';
+import { DayThumbnail } from '@features/logbook/DayThumbnail';
 import { getDayTitle } from '@features/logbook/getDayTitle';
 import type { ImportResult } from '@state/importFile';
 import { AppText } from '@ui/components/AppText';
 import { Icon, type IconName } from '@ui/components/Icon';
 import { Column } from '@ui/components/Layout';
-import { LineThumbnail } from '@ui/components/LineThumbnail';
 import { ListRow } from '@ui/components/ListRow';
 import { useColors } from '@ui/theme';
 import { radii } from '@ui/tokens';
@@ -50,7 +50,6 @@ function FileRow({ fileName, message, icon }: FileRowProps): ReactNode {
 
 function DayRow({ fileName, outcome, dayId }: DayImportResult & { fileName: string }): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const { formatDate, formatHeight } = useFormatter();
   const day = useStore(useAccount().daysStore, ({ days }) => days.find(({ id }) => id === dayId));
   if (day === undefined) {
@@ -59,16 +58,16 @@ function DayRow({ fileName, outcome, dayId }: DayImportResult & { fileName: stri
   const isDuplicate = outcome === 'duplicate';
   const date = formatDate(getStartDate(day), 'dayMonthYear');
   const totals = [formatHeight(day.verticalM).text, t('common.runCount', { count: day.runCount })];
-  const color = isDuplicate ? colors.textSecondary : colors.track;
 
   return (
     <ListRow
       title={getDayTitle(day, t)}
       subtitle={isDuplicate ? t('import.duplicate') : totals.join(' · ')}
       leading={
-        <LineThumbnail
+        <DayThumbnail
+          day={day}
           size={THUMBNAIL_SIZE}
-          lines={day.thumbnail.map((coordinates) => ({ coordinates, color }))}
+          color={isDuplicate ? 'textSecondary' : 'track'}
         />
       }
       onPress={() => router.push(`/days/${dayId}`)}

@@ -1,18 +1,17 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import type { SelectedFile } from '@services/filePicker';
 import { createTestPhone } from '@test/createTestPhone';
 import { buildDayFile, buildSelectedFile } from '@test/factories/selectedFiles';
 import { buildGpxFileFromPointXml } from '@test/factories/trackFiles';
 import { renderApp, renderSignedOutApp } from '@test/renderApp';
-import type { SelectedFile } from '@services/filePicker';
 
 async function renderFinishedImport(...files: SelectedFile[]) {
   const phone = createTestPhone();
   phone.services.filePicker.selectedFiles = files;
-  const app = await renderApp('/import', phone);
+  await renderApp('/import', phone);
   await userEvent.press(screen.getByRole('button', { name: 'Choose files' }));
   await screen.findByText('Import finished');
-  return app;
 }
 
 test('a canceled picker leaves the guide on the screen', async () => {
@@ -24,11 +23,11 @@ test('a canceled picker leaves the guide on the screen', async () => {
 });
 
 test('the result of an imported file opens its day', async () => {
-  const { account } = await renderFinishedImport(buildDayFile());
+  await renderFinishedImport(buildDayFile());
 
   await userEvent.press(screen.getByRole('button', { name: /Powder day/ }));
 
-  expect(screen).toHavePathname(`/days/${account.daysStore.getState().days[0]?.id}`);
+  expect(await screen.findByLabelText('Runs: 2')).toBeOnTheScreen();
 });
 
 test('a repeated day is shown as already in the logbook', async () => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { SkiArea } from '@core/area/types';
 import { findToday } from '@core/weather/forecastDays';
@@ -11,6 +12,7 @@ import { SummaryCard } from '@ui/components/Card';
 import { Column, Row } from '@ui/components/Layout';
 import { Stat, StatGrid } from '@ui/components/Stat';
 import { useIsCompact } from '@ui/theme';
+import { spacing } from '@ui/tokens';
 
 import { WeatherIcon } from './WeatherIcon';
 import { formatOptional, getConditionLabel } from './weatherLabels';
@@ -35,7 +37,7 @@ export function CurrentConditionsCard({ forecast, area }: CurrentConditionsCardP
     <SummaryCard>
       <Row>
         {levels.map(({ name, elevM, temperatureC }) => (
-          <Column key={name} fill>
+          <Column key={name} style={styles.level}>
             <Stat
               isInverse
               size="headline"
@@ -74,3 +76,5 @@ export function CurrentConditionsCard({ forecast, area }: CurrentConditionsCardP
     </SummaryCard>
   );
 }
+
+const styles = StyleSheet.create({ level: { minWidth: '33%', paddingRight: spacing.sm } });
