@@ -209,7 +209,7 @@ test('the size estimate adds the size of a sampled tile for each tile of the dow
   await phone.completeDownload();
 
   expect(await phone.getState().estimateSizeBytes(PACK_AREA)).toBe(
-    overlayBytes + phone.tileHost.countRequests(/png/) * 100,
+    overlayBytes + phone.countStoredTiles() * 100,
   );
 });
 

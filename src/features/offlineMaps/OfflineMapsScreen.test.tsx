@@ -149,3 +149,24 @@ test('pressing a pack opens its area on the Map tab', async () => {
   expect(await screen.findByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
   expect(await screen.findByRole('heading', { name: 'Second Peak' })).toBeOnTheScreen();
 });
+
+test('the area sheet starts a download for a Pro user after the estimate', async () => {
+  await renderOfflineMaps();
+  await pressButton('Back');
+
+  await pressButton('Download');
+  await pressButton('Start download');
+  await advanceTimers();
+
+  expect(screen.getByRole('button', { name: 'Downloaded' })).toBeOnTheScreen();
+});
+
+test('the area sheet shows a pack without tiles as incomplete', async () => {
+  const app = await renderOfflineMaps();
+  app.tileHost.failRequests(/png/);
+  await app.completeDownload();
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Incomplete' })).toBeOnTheScreen();
+});
