@@ -10,7 +10,7 @@ export function IdentityCard({ profile }: { profile: Profile }): ReactNode {
   return (
     <SummaryCard>
       <Row gap="lg">
-        <Avatar name={profile.displayName ?? profile.email} size={60} />
+        <Avatar name={profile.displayName ?? profile.email} size={60} variant="secondary" />
         <Column fill>
           <AppText variant="sheetTitle" color="onInverse" numberOfLines={2}>
             {profile.displayName}

@@ -1,4 +1,4 @@
-import { useFormik } from 'formik';
+import { useFormik, type FormikHelpers } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
@@ -50,14 +50,19 @@ export function useProfileForm(profile: Profile, onSaved?: () => void): ProfileF
   const formatter = useFormatter();
   const { profileStore } = useAccount();
 
-  const save = useAction(async ({ nameText, weightText, weightUnits }: ProfileDraft) => {
+  async function saveDraft(
+    { nameText, weightText, weightUnits }: ProfileDraft,
+    { resetForm }: FormikHelpers<ProfileDraft>,
+  ): Promise<void> {
     await profileStore.getState().updateProfile({
       displayName: parseDisplayName(nameText ?? '') ?? undefined,
       weightKg: weightText === null ? undefined : parseWeightKg(weightText, weightUnits),
     });
-    form.resetForm();
+    resetForm();
     onSaved?.();
-  });
+  }
+
+  const save = useAction(saveDraft);
   const form = useFormik<ProfileDraft>({
     initialValues: {
       nameText: profile.displayName === null ? '' : null,
