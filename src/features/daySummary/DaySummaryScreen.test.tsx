@@ -93,6 +93,12 @@ describe('run list', () => {
   });
 });
 
+test('a day without movement shows its position on the map', async () => {
+  await openDay({ points: buildTrack([buildStop()]) });
+
+  expect(getOverlayData('position')?.features).toHaveLength(1);
+});
+
 describe("another device's track", () => {
   test('does not delay the totals and runs', async () => {
     const { server, renderDay } = await setUpDay();

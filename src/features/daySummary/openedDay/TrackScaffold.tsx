@@ -38,12 +38,14 @@ export function TrackScaffold({
   children,
 }: TrackScaffoldProps): ReactNode {
   const { t } = useTranslation();
-  const { areaMap } = useOpenedDay();
+  const { day, areaMap } = useOpenedDay();
   const cursorT = useStore(cursorStore, (state) => state.cursorT);
   const cameraTarget = useMemo(() => bounds && { bounds }, [bounds]);
+  // A day without movement has no line, so only the marker shows where it was.
+  const markerT = cursorT ?? (trackLines.length === 0 ? day.startedAt : null);
   const position = useMemo(
-    () => (view && cursorT !== null ? getPositionAtTime(view, cursorT) : null),
-    [view, cursorT],
+    () => (view && markerT !== null ? getPositionAtTime(view, markerT) : null),
+    [view, markerT],
   );
   return (
     <MapScaffold
