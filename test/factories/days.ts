@@ -59,7 +59,6 @@ export function buildDaySummary(overrides: Partial<DaySummary> = {}): DaySummary
   return {
     ...buildHeader(overrides.startedAt),
     ...TOTALS,
-    thumbnail: [],
     backup: { state: 'synced' },
     ...overrides,
   };

@@ -42,7 +42,7 @@ export type BackupStatus =
   | { state: 'refused'; code: string };
 
 /** What a logbook row and the season totals need. */
-export interface DaySummary extends DayHeader, DayTotals, Pick<DayAnalysis, 'thumbnail'> {
+export interface DaySummary extends DayHeader, DayTotals {
   backup: BackupStatus;
 }
 
