@@ -8,45 +8,42 @@ const RUN_METRICS = ['maxSpeedKmh', 'verticalM', 'distanceM'] as const;
 export type DayMetric = (typeof DAY_METRICS)[number];
 export type RunMetric = (typeof RUN_METRICS)[number];
 
-interface RecordCandidate {
-  value: number;
-  startedAt: number;
-}
-
-export interface DayRecord extends RecordCandidate {
+export interface DayRecord {
   metric: DayMetric;
+  value: number;
   day: DaySummary;
 }
 
-export interface RunRecord extends RecordCandidate {
+export interface RunRecord {
   metric: RunMetric;
+  value: number;
   dayId: string;
   runIndex: number;
+  startedAt: number;
 }
 
 /** The earliest of equal values wins, and a value of 0 is no record. */
-function selectRecord<Candidate extends RecordCandidate>(
+function selectRecord<Candidate extends { startedAt: number }>(
   candidates: readonly Candidate[],
+  getValue: (candidate: Candidate) => number,
 ): Candidate | undefined {
-  return greatest(
-    candidates.filter(({ value }) => value > 0),
-    (first, second) => first.value - second.value || second.startedAt - first.startedAt,
+  const best = greatest(
+    candidates,
+    (first, second) => getValue(first) - getValue(second) || second.startedAt - first.startedAt,
   );
-}
-
-function findDayRecord(days: readonly DaySummary[], metric: DayMetric): DayRecord | undefined {
-  return selectRecord(
-    days.map((day) => ({ metric, day, value: day[metric], startedAt: day.startedAt })),
-  );
+  return best && getValue(best) > 0 ? best : undefined;
 }
 
 /** The day with the most vertical. */
 export function findBestDay(days: readonly DaySummary[]): DaySummary | undefined {
-  return findDayRecord(days, 'verticalM')?.day;
+  return selectRecord(days, (day) => day.verticalM);
 }
 
 export function findDayRecords(days: readonly DaySummary[]): DayRecord[] {
-  return DAY_METRICS.flatMap((metric) => findDayRecord(days, metric) ?? []);
+  return DAY_METRICS.flatMap((metric) => {
+    const day = selectRecord(days, (candidate) => candidate[metric]);
+    return day ? [{ metric, value: day[metric], day }] : [];
+  });
 }
 
 /** The candidates of one day for `findRunRecords`. */
@@ -65,7 +62,8 @@ export function findBestRuns({ id, analysis }: SkiDay): RunRecord[] {
 }
 
 export function findRunRecords(candidates: readonly RunRecord[]): RunRecord[] {
-  return RUN_METRICS.flatMap(
-    (metric) => selectRecord(candidates.filter((candidate) => candidate.metric === metric)) ?? [],
-  );
+  return RUN_METRICS.flatMap((metric) => {
+    const metricCandidates = candidates.filter((candidate) => candidate.metric === metric);
+    return selectRecord(metricCandidates, ({ value }) => value) ?? [];
+  });
 }
