@@ -57,9 +57,9 @@ export function buildDay(overrides: Partial<SkiDay> = {}): SkiDay {
 
 export function buildDaySummary(overrides: Partial<DaySummary> = {}): DaySummary {
   return {
+    backup: { state: 'synced' },
     ...buildHeader(overrides.startedAt),
     ...TOTALS,
-    backup: { state: 'synced' },
     ...overrides,
   };
 }

@@ -21,8 +21,8 @@ export async function listDaySummaries(
     ids,
   });
   return rows.map((row) => ({
-    ...JSON.parse(row.summaryJson),
     backup: { state: row.isTrackUploaded ? 'synced' : 'pending' },
+    ...JSON.parse(row.summaryJson),
   }));
 }
 
