@@ -13,6 +13,8 @@ import { AxisLabels } from './AxisLabels';
 const VERTICAL_PADDING = 7;
 const Y_AXIS_WIDTH = 42;
 const Y_TICK_COUNT = 3;
+/** Keeps the jitter of a constant series from filling the chart. */
+const MIN_Y_SPAN = 20;
 
 export interface ChartPoint {
   x: number;
@@ -65,7 +67,10 @@ export function AreaChart({
     const baseline = height - VERTICAL_PADDING;
     const scales: ChartScales = {
       xScale: scaleLinear([minX, maxX], [leftInset, width]).clamp(true),
-      yScale: scaleLinear([startsAtZero ? 0 : minY, maxY], [baseline, VERTICAL_PADDING]),
+      yScale: scaleLinear(
+        [startsAtZero ? 0 : minY, Math.max(maxY, minY + MIN_Y_SPAN)],
+        [baseline, VERTICAL_PADDING],
+      ),
     };
     const getX = (point: ChartPoint): number => scales.xScale(point.x);
     const getY = (point: ChartPoint): number => scales.yScale(point.y);
