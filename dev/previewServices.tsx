@@ -2,6 +2,7 @@ import './preview.css';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { lazy, Suspense } from 'react';
+import { Dimensions } from 'react-native';
 
 import { appendTrackPoints } from '@data/days/appendTrackPoints';
 import { getApiUrl } from '@lib/apiUrl';
@@ -27,6 +28,9 @@ import { browserTokenStore } from './standIns/tokenStore';
 const PreviewMapView = lazy(() => import('./standIns/map/PreviewMapView'));
 
 export function createPreviewServices(devSettings: DevSettingsStore): Services {
+  // React Native for Web always reports 1. The large-text screenshots simulate another value.
+  Dimensions.get('window').fontScale = Number(localStorage.getItem('fontScale') ?? 1);
+
   const database = openSqliteDatabase();
   const network = createSimulatedNetwork(createNetworkService(), devSettings);
   const services: Omit<Services, 'billing' | 'location'> = {

@@ -41,6 +41,8 @@ def start_server(host: str = "127.0.0.1", port: int = 8000, reload: bool = False
         reload=reload,
         reload_dirs=["server/firnline", "dev/server"] if reload else None,
         log_level="warning",
+        # The seed blocks its event loop while it simulates a day, and would miss an idle close.
+        timeout_keep_alive=300,
     )
 
 

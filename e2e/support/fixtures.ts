@@ -53,6 +53,7 @@ export const test = base.extend<PhoneOptions & Fixtures>({
     await provide(async ({ user, devSettings, path = '/' } = {}) => {
       const storageItems = {
         apiUrl: API_URL,
+        fontScale: String(fontScale),
         devSettings: JSON.stringify({
           state: { isPanelVisible: false, ...devSettings },
           version: 0,
