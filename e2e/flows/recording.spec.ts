@@ -39,6 +39,7 @@ test('a killed recording is paused with its points kept @check-04', async ({ ope
 });
 
 test('holding Stop after a pause and a resume opens the summary', async ({ phone }) => {
+  await phone.setDevSettings({ replayTrack: 'threeDescents' });
   await startRecording(phone);
   await waitForReplay(phone, MS_PER_MINUTE);
   await phone.pressButton('Pause');

@@ -15,6 +15,7 @@ test('Recording @check-12', async ({ openPhone, user }) => {
   await startRecording(phone);
   await waitForReplay(phone, 35 * MS_PER_MINUTE);
   await phone.setDevSettings({ replaySpeed: 1 });
+  await expect.poll(() => phone.readStat(t('stats.runs'))).toBeGreaterThan(2);
   await phone.captureScreen('recording');
   await expect(phone.getButton(t('recording.pause'))).toBeInViewport({ ratio: 1 });
   await expect(phone.getButton(t('recording.holdToStop'))).toBeInViewport({ ratio: 1 });
@@ -39,6 +40,7 @@ test('Recording without access or signal @check-12', async ({ openPhone, user })
       isLocationPrecise: false,
       backgroundPermission: 'denyOnRequest',
       gpsSignal: 'none',
+      replayTrack: 'threeDescents',
       replaySpeed: 1,
     },
   });

@@ -37,6 +37,7 @@ export function RecordingMap({ areaMap, isRecording, children }: RecordingMapPro
     <MapScaffold
       // Like a tab bar, the controls below the sheet cover the safe area.
       isTab
+      collapsedFraction={0.65}
       map={{
         ...areaMap,
         bands,
