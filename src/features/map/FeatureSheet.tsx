@@ -56,9 +56,10 @@ export function FeatureSheet({ area, detail, onClose }: FeatureSheetProps): Reac
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isPro = useStore(useAccount().entitlementStore, (state) => state.isPro);
-  const runWithPro = useProGate();
+  const requirePro = useProGate();
   const { properties } = detail;
   const subtitle = getFeatureSubtitle(properties, t);
+  const stats = getFeatureStats(detail, formatter, t);
 
   function openPlanner(): void {
     router.navigate({
@@ -83,7 +84,7 @@ export function FeatureSheet({ area, detail, onClose }: FeatureSheetProps): Reac
         </Column>
         <IconButton variant="tonal" icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
-      <StatGrid stats={getFeatureStats(detail, formatter, t)} />
+      <StatGrid stats={stats} columnCount={stats.length} />
       {detail.type === 'line' && (
         <FeatureProfile detail={detail} convention={area.difficultyConvention} />
       )}
@@ -91,7 +92,7 @@ export function FeatureSheet({ area, detail, onClose }: FeatureSheetProps): Reac
         icon="directions"
         label={t('map.detail.findWay')}
         trailing={!isPro && <Tag label={t('common.pro')} />}
-        onPress={() => runWithPro(openPlanner)}
+        onPress={() => requirePro(openPlanner)}
       />
     </>
   );

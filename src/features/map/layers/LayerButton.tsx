@@ -14,14 +14,14 @@ import { Legend } from './Legend';
 
 export function LayerButton({ convention }: { convention: DifficultyConvention }): ReactNode {
   const { t } = useTranslation();
-  const runWithPro = useProGate();
+  const requirePro = useProGate();
   const setPrefersSatellite = useAction(useAccount().baseMapStore.getState().setPrefersSatellite);
   const [isOpen, setIsOpen] = useState(false);
 
   function handleChange(isSatellite: boolean): void {
     setIsOpen(false);
     if (isSatellite) {
-      runWithPro(() => setPrefersSatellite.run(true));
+      requirePro(() => setPrefersSatellite.run(true));
     } else {
       void setPrefersSatellite.run(false);
     }
