@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SkiArea } from '@core/area/types';
 import { EmergencyButton } from '@features/emergency/EmergencyButton';
@@ -10,7 +10,7 @@ import { Icon } from '@ui/components/Icon';
 import { IconButton } from '@ui/components/IconButton';
 import { Column } from '@ui/components/Layout';
 import { Touchable } from '@ui/components/Touchable';
-import { useColors } from '@ui/theme';
+import { useColors, useIsCompact } from '@ui/theme';
 import { radii, shadows, spacing, touchTargets } from '@ui/tokens';
 
 import { LayerButton } from './layers/LayerButton';
@@ -37,6 +37,7 @@ interface MapControlsProps {
 
 export function MapControls({ area, onLocate }: MapControlsProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   return (
     <>
       <SearchButton />
@@ -48,8 +49,14 @@ export function MapControls({ area, onLocate }: MapControlsProps): ReactNode {
           onPress={onLocate}
         />
         <LayerButton convention={area?.difficultyConvention ?? 'europe'} />
-        <EmergencyButton />
+        {!isCompact && <EmergencyButton />}
       </Column>
+      {/* The taller sheet of a compact layout would cover a third button in the column. */}
+      {isCompact && (
+        <View style={styles.belowSearchButton}>
+          <EmergencyButton />
+        </View>
+      )}
     </>
   );
 }
@@ -66,4 +73,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.control,
   },
   searchLabel: { flex: 1 },
+  belowSearchButton: { position: 'absolute', left: spacing.lg, bottom: 0 },
 });
