@@ -1,7 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import type { NetworkService } from '@services/network';
+
+import { bufferBinaryResponse } from './bufferBinaryResponse';
 
 export function createNetworkService(): NetworkService {
   // The reachability check would poll a third-party host.
@@ -10,7 +13,10 @@ export function createNetworkService(): NetworkService {
   NetInfo.addEventListener((state) => onlineStore.setState(state.isConnected !== false));
 
   return {
-    fetch: (request, options) => fetch(request, options),
+    async fetch(request, options) {
+      const response = await fetch(request, options);
+      return Platform.OS === 'android' ? bufferBinaryResponse(response, options?.signal) : response;
+    },
     openSocket(url, { onOpen, onMessage, onClose }) {
       const socket = new WebSocket(url);
       socket.onopen = () => onOpen();
