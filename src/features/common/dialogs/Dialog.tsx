@@ -1,6 +1,13 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
+import {
+  Animated,
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -40,6 +47,9 @@ export function Dialog({
   const [progress] = useState(() => new Animated.Value(0));
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
 
+  // `KeyboardAvoidingView` ignores a keyboard that is open when it mounts. The portal mounts
+  // `children` after this effect, so an `autoFocus` field keeps its focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     Animated.timing(progress, {
       toValue: 1,
