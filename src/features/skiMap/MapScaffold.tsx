@@ -60,10 +60,10 @@ export function MapScaffold({
     () =>
       isMeasured
         ? {
-            top: topInset,
+            top: topInset + spacing.md,
             left: spacing.xl,
             right: spacing.xl,
-            bottom: collapsedHeight + spacing.xxl,
+            bottom: collapsedHeight + spacing.xxl + spacing.sm,
           }
         : null,
     [isMeasured, topInset, collapsedHeight],

@@ -48,13 +48,14 @@ export function SkiMap({
   const { MapView } = useServices();
   const baseSources = useBaseSources(content.area?.id);
   const overlays = useOverlays(content);
-  const { camera, moveCamera, trackViewport } = useMapCamera(cameraTarget, padding);
+  const { camera, moveCamera, releaseCamera } = useMapCamera(cameraTarget, padding);
 
   function handlePress(event: MapPressEvent): void {
-    if (event.features.some(({ properties }) => properties?.cluster)) {
+    const feature = findPressedFeature(event, content.features ?? []);
+    if (feature === 'cluster') {
       moveCamera({ center: event.coordinate, zoom: event.zoom + CLUSTER_ZOOM_STEP });
     } else {
-      onPress?.(findPressedFeature(event, content.features ?? []), toLatLon(event.coordinate));
+      onPress?.(feature, toLatLon(event.coordinate));
     }
   }
 
@@ -68,11 +69,11 @@ export function SkiMap({
       pressableLayerIds={PRESSABLE_LAYER_IDS}
       camera={camera}
       onPress={handlePress}
-      onGestureStart={onGestureStart}
-      onViewportChange={(viewport) => {
-        trackViewport(viewport);
-        onViewportChange?.(viewport);
+      onGestureStart={() => {
+        releaseCamera();
+        onGestureStart?.();
       }}
+      onViewportChange={onViewportChange}
     />
   );
 }

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
-import type { CameraTarget, MapCamera, MapViewport } from '@services/mapView';
+import type { CameraTarget, MapCamera } from '@services/mapView';
 
 interface MapCameraControls {
   camera: MapCamera | null;
   /** Moves the camera on behalf of the user. */
   moveCamera: (target: CameraTarget) => void;
-  trackViewport: (viewport: MapViewport) => void;
+  /** Leaves the camera to the user until the target changes. */
+  releaseCamera: () => void;
 }
 
 /** A new `target` always moves the camera. A new `padding` does only until the user moves the map. */
@@ -29,10 +30,6 @@ export function useMapCamera(
       setAbandonedTarget(target);
       setCamera(padding && { target: userTarget, padding });
     },
-    trackViewport({ isUserInteraction }) {
-      if (isUserInteraction) {
-        setAbandonedTarget(target);
-      }
-    },
+    releaseCamera: () => setAbandonedTarget(target),
   };
 }
