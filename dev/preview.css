@@ -3,3 +3,8 @@
   padding: 0 !important;
   pointer-events: none !important;
 }
+
+/* The toast library positions its containers against the window in a browser only. */
+[data-testid='toasts'] > div {
+  position: absolute !important;
+}

@@ -1,11 +1,8 @@
-import { sum } from 'd3-array';
-
-import { isLineFeature } from '@core/area/features';
-
 import { createSeedClient } from '../../dev/seed/seedClient';
 import { fetchResort } from '../../dev/seed/uploadDay';
 import type { TestUser } from './fixtures';
 import type { Phone } from './phone';
+import { fetchFeatureCoordinate } from './resort';
 import { API_URL } from './urls';
 
 /** Returns the planner's path for the demo resort, and access to its features by name. */
@@ -21,12 +18,7 @@ export async function loadPlannerArea(user: TestUser) {
   }
 
   async function pressFeature(phone: Phone, name: string) {
-    const coordinates = [getFeature(name)]
-      .filter(isLineFeature)
-      .flatMap(({ geometry }) => geometry.coordinates);
-    const middleIndex = Math.floor(coordinates.length / 2);
-    const segment = coordinates.slice(middleIndex - 1, middleIndex + 1);
-    await phone.pressMap([sum(segment, ([lon]) => lon) / 2, sum(segment, ([, lat]) => lat) / 2]);
+    await phone.pressMap(await fetchFeatureCoordinate(user, name));
   }
 
   return { path: `/planner/${area.id}`, getFeature, pressFeature };

@@ -1,10 +1,21 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
 import { useColors } from '../theme';
 import { fontFamilies, radii, spacing, touchTargets, typography } from '../tokens';
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
+
+/** A bare input that fills the row of a field. */
+export const TEXT_INPUT_STYLE: TextStyle = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: touchTargets.standard,
+  fontFamily: fontFamilies.regular,
+  fontSize: typography.body.fontSize,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -45,7 +56,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { color: colors.textPrimary }, style]}
+          style={[TEXT_INPUT_STYLE, { color: colors.textPrimary }, style]}
           {...inputProps}
         />
         {suffix ? <AppText color="textSecondary">{suffix}</AppText> : null}
@@ -66,13 +77,4 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { borderWidth: 2, borderRadius: radii.sm, paddingHorizontal: spacing.md },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: touchTargets.standard,
-    fontFamily: fontFamilies.regular,
-    fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
 });
