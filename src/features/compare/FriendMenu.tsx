@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Skier } from '@core/friends/types';
 import { useAccount } from '@features/common/appContext';
 import { ConfirmDialog } from '@features/common/dialogs/ConfirmDialog';
-import { MenuDialog } from '@features/common/dialogs/MenuDialog';
-import { IconButton } from '@ui/components/IconButton';
+import { MenuButton } from '@features/common/MenuButton';
 import { useShowToast } from '@ui/components/Toast';
 import { spacing } from '@ui/tokens';
 
@@ -14,7 +13,7 @@ export function FriendMenu({ friend }: { friend: Skier }): ReactNode {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const { friendsStore } = useAccount();
-  const [openDialog, setOpenDialog] = useState<'menu' | 'confirmRemoval' | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   async function removeFriend(): Promise<void> {
     await friendsStore.getState().removeFriend(friend.id);
@@ -24,34 +23,26 @@ export function FriendMenu({ friend }: { friend: Skier }): ReactNode {
 
   return (
     <>
-      <IconButton
-        icon="dots-vertical"
-        label={t('common.more')}
-        onPress={() => setOpenDialog('menu')}
+      <MenuButton
         style={{ marginLeft: -spacing.md }}
+        title={friend.displayName}
+        items={[
+          {
+            icon: 'account-remove-outline',
+            label: t('compare.remove'),
+            isDestructive: true,
+            onPress: () => setIsConfirming(true),
+          },
+        ]}
       />
-      {openDialog === 'menu' && (
-        <MenuDialog
-          title={friend.displayName}
-          items={[
-            {
-              icon: 'account-remove-outline',
-              label: t('compare.remove'),
-              isDestructive: true,
-              onPress: () => setOpenDialog('confirmRemoval'),
-            },
-          ]}
-          onClose={() => setOpenDialog(null)}
-        />
-      )}
-      {openDialog === 'confirmRemoval' && (
+      {isConfirming && (
         <ConfirmDialog
           isDestructive
           title={t('compare.removeTitle', { name: friend.displayName })}
           message={t('compare.removeMessage')}
           confirmLabel={t('compare.remove')}
           onConfirm={removeFriend}
-          onClose={() => setOpenDialog(null)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@features/common/appContext';
 import { ConfirmDialog } from '@features/common/dialogs/ConfirmDialog';
-import { MenuDialog } from '@features/common/dialogs/MenuDialog';
+import { MenuButton } from '@features/common/MenuButton';
 import { navigateBack } from '@features/common/navigateBack';
 import { useExportDay } from '@features/export/useExportDay';
 import { getDayTitle } from '@features/logbook/getDayTitle';
@@ -19,7 +19,7 @@ export function DayActions(): ReactNode {
   const { daysStore } = useAccount();
   const { day } = useOpenedDay();
   const exportDay = useExportDay();
-  const [dialog, setDialog] = useState<'menu' | 'rename' | 'delete' | null>(null);
+  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const closeDialog = (): void => setDialog(null);
 
   async function deleteDay(): Promise<void> {
@@ -36,32 +36,24 @@ export function DayActions(): ReactNode {
         disabled={exportDay.isPending}
         onPress={() => exportDay.run(day.id)}
       />
-      <IconButton
+      <MenuButton
         variant="map"
-        icon="dots-horizontal"
-        label={t('common.more')}
-        onPress={() => setDialog('menu')}
+        title={getDayTitle(day, t)}
+        items={[
+          { icon: 'pencil-outline', label: t('day.rename'), onPress: () => setDialog('rename') },
+          {
+            icon: 'content-cut',
+            label: t('day.trim.title'),
+            onPress: () => router.navigate(`/days/${day.id}/trim`),
+          },
+          {
+            icon: 'trash-can-outline',
+            label: t('day.delete'),
+            isDestructive: true,
+            onPress: () => setDialog('delete'),
+          },
+        ]}
       />
-      {dialog === 'menu' && (
-        <MenuDialog
-          title={getDayTitle(day, t)}
-          items={[
-            { icon: 'pencil-outline', label: t('day.rename'), onPress: () => setDialog('rename') },
-            {
-              icon: 'content-cut',
-              label: t('day.trim.title'),
-              onPress: () => router.push(`/days/${day.id}/trim`),
-            },
-            {
-              icon: 'trash-can-outline',
-              label: t('day.delete'),
-              isDestructive: true,
-              onPress: () => setDialog('delete'),
-            },
-          ]}
-          onClose={closeDialog}
-        />
-      )}
       {dialog === 'rename' && <RenameDayDialog onClose={closeDialog} />}
       {dialog === 'delete' && (
         <ConfirmDialog

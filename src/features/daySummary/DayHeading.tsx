@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getStartDate } from '@core/season/seasonDays';
+import { BackupLabel } from '@features/common/BackupLabel';
 import { useFormatter } from '@features/common/useFormatter';
 import { getDayTitle } from '@features/logbook/getDayTitle';
 import { AppText } from '@ui/components/AppText';
@@ -10,7 +11,6 @@ import { IconButton } from '@ui/components/IconButton';
 import { Row } from '@ui/components/Layout';
 import { spacing } from '@ui/tokens';
 
-import { BackupLabel } from './BackupStatus';
 import { useOpenedDay } from './openedDay/openedDayContext';
 import { RenameDayDialog } from './RenameDayDialog';
 
@@ -18,6 +18,7 @@ export function DayHeading(): ReactNode {
   const { t } = useTranslation();
   const { day } = useOpenedDay();
   const [isRenaming, setIsRenaming] = useState(false);
+  const backupState = day.backup.state;
   const title = getDayTitle(day, t);
   const date = useFormatter().formatDate(getStartDate(day), 'full');
   return (
@@ -38,7 +39,12 @@ export function DayHeading(): ReactNode {
         <AppText variant="secondary" color="textSecondary">
           {day.areaName && day.areaName !== title ? `${date} · ${day.areaName}` : date}
         </AppText>
-        <BackupLabel />
+        {backupState !== 'refused' && (
+          <BackupLabel
+            state={backupState}
+            text={t(backupState === 'synced' ? 'day.backedUp' : 'logbook.backupPending')}
+          />
+        )}
       </Row>
       {isRenaming && <RenameDayDialog onClose={() => setIsRenaming(false)} />}
     </View>

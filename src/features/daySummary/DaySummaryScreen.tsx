@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { getBoundingBox } from '@core/geo/boundingBox';
 import { getTrackLines } from '@core/track/views/trackLines';
 
-import { BackupRefusal } from './BackupStatus';
+import { BackupRefusal } from './BackupRefusal';
 import { DayActions } from './DayActions';
 import { DayHeading } from './DayHeading';
 import { DayStats } from './DayStats';

@@ -1,14 +1,18 @@
 import { group, sum } from 'd3-array';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Lap, Run } from '@core/track/types';
-import { getFeatureName, getFeatureTypeLabel } from '@features/common/featureLabels';
+import {
+  getFeatureName,
+  getFeatureTypeLabel,
+  getSequenceName,
+} from '@features/common/featureLabels';
+import { PagedList } from '@features/common/PagedList';
 import { useFormatter } from '@features/common/useFormatter';
 import { AppText } from '@ui/components/AppText';
-import { Button } from '@ui/components/Button';
 import { Divider } from '@ui/components/Divider';
 import { Icon } from '@ui/components/Icon';
 import { IconBadge } from '@ui/components/IconBadge';
@@ -30,9 +34,6 @@ function RunRow({ run }: { run: Run }): ReactNode {
   const isCompact = useIsCompact();
   const pistes = run.pistes.map((piste) => ({ ...piste, kind: 'piste' }) as const);
   const [firstPiste] = pistes;
-  const firstAndLastNames = new Set(
-    [...pistes.slice(0, 1), ...pistes.slice(-1)].map((piste) => getFeatureName(piste, t)),
-  );
   const details = [
     formatter.formatClockTime(run.startT, day.utcOffsetMin),
     formatter.formatDistance(run.distanceM).text,
@@ -40,7 +41,7 @@ function RunRow({ run }: { run: Run }): ReactNode {
   ];
   return (
     <ListRow
-      title={[...firstAndLastNames].join(' – ') || t('run.numbered', { number: run.index + 1 })}
+      title={getSequenceName(pistes, t) || t('run.numbered', { number: run.index + 1 })}
       subtitle={details.join(' · ')}
       leading={
         <Row gap="xs">
@@ -107,7 +108,6 @@ function LapSection({ lap, runs }: { lap: Lap; runs: readonly Run[] }): ReactNod
 export function RunList(): ReactNode {
   const { t } = useTranslation();
   const { runs, laps } = useOpenedDay().analysis;
-  const [visibleLapCount, setVisibleLapCount] = useState(LAP_PAGE_SIZE);
 
   if (runs.length === 0) {
     return (
@@ -121,16 +121,13 @@ export function RunList(): ReactNode {
   const runsByLapIndex = group(runs, ({ lapIndex }) => lapIndex);
   return (
     <View>
-      {laps.slice(0, visibleLapCount).map((lap) => (
-        <LapSection key={lap.index} lap={lap} runs={runsByLapIndex.get(lap.index) ?? []} />
-      ))}
-      {laps.length > visibleLapCount && (
-        <Button
-          variant="outlined"
-          label={t('common.expand')}
-          onPress={() => setVisibleLapCount(visibleLapCount + LAP_PAGE_SIZE)}
-        />
-      )}
+      <PagedList
+        items={laps}
+        pageSize={LAP_PAGE_SIZE}
+        renderItem={(lap) => (
+          <LapSection key={lap.index} lap={lap} runs={runsByLapIndex.get(lap.index) ?? []} />
+        )}
+      />
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@features/common/appContext';
 import { useAction } from '@features/common/useAction';
+import { useOpenSettings } from '@features/common/useOpenSettings';
 import type { CurrentPosition } from '@features/recording/useCurrentPosition';
 import { Banner } from '@ui/components/Banner';
 
@@ -10,10 +10,9 @@ export function NoPositionBanner({
   requestPosition,
 }: Pick<CurrentPosition, 'requestPosition'>): ReactNode {
   const { t } = useTranslation();
-  const { device } = useServices();
   const [isGranted, setIsGranted] = useState<boolean | null>(null);
   const request = useAction(async () => setIsGranted(await requestPosition()));
-  const openSettings = useAction(() => device.openSettings());
+  const openSettings = useOpenSettings();
 
   if (isGranted === null) {
     return (
@@ -30,7 +29,7 @@ export function NoPositionBanner({
     <Banner
       tone="warning"
       message={t('map.locationOff')}
-      action={{ label: t('common.openSettings'), onPress: openSettings.run }}
+      action={{ label: t('common.openSettings'), onPress: openSettings }}
     />
   );
 }

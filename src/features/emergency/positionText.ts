@@ -4,8 +4,7 @@ import type { TrackFix } from '@core/day/types';
 import { createPositionUrl, formatCoordinates } from '@core/emergency/coordinates';
 import type { Landmark } from '@core/emergency/surroundings';
 import type { Formatter } from '@core/format/formatter';
-import { getFeatureName } from '@features/common/featureLabels';
-import { getFeatureSubtitle } from '@features/common/featureSubtitle';
+import { getFeatureName, getFeatureSubtitle } from '@features/common/featureLabels';
 import type { StatItem } from '@ui/components/Stat';
 
 /** Altitude and accuracy, where the receiver reports them. */

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { DayImportResult } from '@core/day/types';
@@ -13,16 +12,14 @@ import {
   MAX_TRACK_SIZE_MB,
 } from '@core/trackFile/limits';
 import { useAccount } from '@features/common/appContext';
+import { IconThumbnail } from '@features/common/IconThumbnail';
 import { useFormatter } from '@features/common/useFormatter';
 import { DayThumbnail } from '@features/logbook/DayThumbnail';
 import { getDayTitle } from '@features/logbook/getDayTitle';
 import type { ImportResult } from '@state/importFile';
 import { AppText } from '@ui/components/AppText';
-import { Icon, type IconName } from '@ui/components/Icon';
-import { Column } from '@ui/components/Layout';
+import type { IconName } from '@ui/components/Icon';
 import { ListRow } from '@ui/components/ListRow';
-import { useColors } from '@ui/theme';
-import { radii } from '@ui/tokens';
 
 const THUMBNAIL_SIZE = 48;
 
@@ -34,21 +31,22 @@ interface FileRowProps {
 }
 
 function FileRow({ fileName, message, icon }: FileRowProps): ReactNode {
-  const backgroundColor = useColors()[icon ? 'surfaceVariant' : 'errorContainer'];
   return (
     <ListRow
       title={fileName}
       subtitle={message}
       leading={
-        <Column align="center" justify="center" style={[styles.badge, { backgroundColor }]}>
-          <Icon name={icon ?? 'file-alert-outline'} color={icon ? 'textSecondary' : 'error'} />
-        </Column>
+        <IconThumbnail icon={icon ?? 'file-alert-outline'} size={THUMBNAIL_SIZE} isError={!icon} />
       }
     />
   );
 }
 
-function DayRow({ fileName, outcome, dayId }: DayImportResult & { fileName: string }): ReactNode {
+function ImportedDayRow({
+  fileName,
+  outcome,
+  dayId,
+}: DayImportResult & { fileName: string }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatHeight } = useFormatter();
   const day = useStore(useAccount().daysStore, ({ days }) => days.find(({ id }) => id === dayId));
@@ -70,7 +68,7 @@ function DayRow({ fileName, outcome, dayId }: DayImportResult & { fileName: stri
           color={isDuplicate ? 'textSecondary' : 'track'}
         />
       }
-      onPress={() => router.push(`/days/${dayId}`)}
+      onPress={() => router.navigate(`/days/${dayId}`)}
     >
       <AppText variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
         {date} · {fileName}
@@ -87,7 +85,7 @@ export function ImportResultRow({ result }: { result: ImportResult }): ReactNode
   switch (result.outcome) {
     case 'imported':
     case 'duplicate':
-      return <DayRow {...result} />;
+      return <ImportedDayRow {...result} />;
     case 'canceled':
       return <FileRow fileName={fileName} icon="cancel" message={t('import.canceled')} />;
     case 'failed':
@@ -103,7 +101,3 @@ export function ImportResultRow({ result }: { result: ImportResult }): ReactNode
     }
   }
 }
-
-const styles = StyleSheet.create({
-  badge: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.sm },
-});

@@ -28,7 +28,7 @@ export const DayRow = memo(function DayRow({ day }: { day: DaySummary }): ReactN
   return (
     <ListRow
       title={getDayTitle(day, t)}
-      onPress={() => router.push(`/days/${day.id}`)}
+      onPress={() => router.navigate(`/days/${day.id}`)}
       leading={<DayThumbnail day={day} />}
       trailing={
         backup.state === 'pending' && (

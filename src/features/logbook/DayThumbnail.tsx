@@ -1,7 +1,8 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import type { DaySummary } from '@core/day/types';
 import { useAccount } from '@features/common/appContext';
+import { IconThumbnail } from '@features/common/IconThumbnail';
 import { useAsyncData } from '@features/common/useAsyncData';
 import { LineThumbnail } from '@ui/components/LineThumbnail';
 import { useColors } from '@ui/theme';
@@ -17,12 +18,22 @@ interface DayThumbnailProps {
 export function DayThumbnail({ day, size, color = 'track' }: DayThumbnailProps): ReactNode {
   const colors = useColors();
   const { daysStore } = useAccount();
-  const { data: thumbnail = [] } = useAsyncData(
-    useCallback(() => daysStore.getState().readThumbnail(day.id), [daysStore, day]),
+  const { data: thumbnail, reload } = useAsyncData(
+    useCallback(() => daysStore.getState().readThumbnail(day.id), [daysStore, day.id]),
   );
+  // `reload` keeps the previous lines visible while a changed day is read again.
+  const [loadedDay, setLoadedDay] = useState(day);
+  if (day !== loadedDay) {
+    setLoadedDay(day);
+    reload();
+  }
+
+  if (thumbnail?.length === 0) {
+    return <IconThumbnail icon="map-marker-outline" size={size} />;
+  }
   return (
     <LineThumbnail
-      lines={thumbnail.map((coordinates) => ({ coordinates, color: colors[color] }))}
+      lines={(thumbnail ?? []).map((coordinates) => ({ coordinates, color: colors[color] }))}
       size={size}
     />
   );

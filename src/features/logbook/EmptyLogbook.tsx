@@ -14,7 +14,7 @@ export function EmptyLogbook(): ReactNode {
       <Button
         variant="outlined"
         label={t('logbook.importFromApp')}
-        onPress={() => router.push('/import')}
+        onPress={() => router.navigate('/import')}
       />
     </EmptyState>
   );

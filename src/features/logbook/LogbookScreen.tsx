@@ -31,13 +31,13 @@ export function LogbookScreen(): ReactNode {
           <IconButton
             icon="tray-arrow-down"
             label={t('logbook.import')}
-            onPress={() => router.push('/import')}
+            onPress={() => router.navigate('/import')}
           />
           {days.length > 0 && (
             <IconButton
               icon="trophy-outline"
               label={t('records.title')}
-              onPress={() => router.push('/records')}
+              onPress={() => router.navigate('/records')}
             />
           )}
         </>

@@ -28,7 +28,7 @@ export function SeasonCard({ season, days }: SeasonDays): ReactNode {
     .map((day) => ({ value: day.verticalM, isHighlighted: day === bestDay }));
 
   return (
-    <Touchable onPress={() => router.push({ pathname: '/season', params: { season } })}>
+    <Touchable onPress={() => router.navigate({ pathname: '/season', params: { season } })}>
       <SummaryCard>
         <Column>
           <Row justify="space-between">

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { LineDetail } from '@core/area/featureDetail';
 import type { DifficultyConvention } from '@core/area/types';
+import { getChartColor } from '@features/common/getChartColor';
 import { useFormatter } from '@features/common/useFormatter';
 import { AreaChart } from '@ui/charts/AreaChart';
-import { getPisteColor } from '@ui/pisteColor';
 import { useColors, useIsCompact } from '@ui/theme';
-import { pisteColors } from '@ui/tokens';
 
 const CHART_HEIGHT = 88;
 const COMPACT_CHART_HEIGHT = 72;
@@ -24,10 +23,7 @@ export function FeatureProfile({
   const { t } = useTranslation();
   const colors = useColors();
   const { formatCount, formatHeight, formatLength, units } = useFormatter();
-  const lineColor =
-    properties.kind === 'lift' ? colors.textSecondary : getPisteColor(properties, convention);
-  // Black is invisible on the dark theme's surface.
-  const color = lineColor === pisteColors.black ? colors.textPrimary : lineColor;
+  const color = getChartColor(properties, convention, colors);
   const series = useMemo(() => {
     const points = profile.map(({ distanceM, elevationM }) => ({
       x: distanceM,

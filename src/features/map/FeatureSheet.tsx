@@ -2,15 +2,13 @@ import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import type { FeatureDetail } from '@core/area/featureDetail';
 import type { SkiArea } from '@core/area/types';
 import type { Formatter } from '@core/format/formatter';
-import { useAccount } from '@features/common/appContext';
-import { getFeatureName } from '@features/common/featureLabels';
-import { getFeatureSubtitle } from '@features/common/featureSubtitle';
+import { getFeatureName, getFeatureSubtitle } from '@features/common/featureLabels';
 import { useFormatter } from '@features/common/useFormatter';
+import { ProTag } from '@features/paywall/ProTag';
 import { useProGate } from '@features/paywall/useProGate';
 import { AppText } from '@ui/components/AppText';
 import { Button } from '@ui/components/Button';
@@ -18,7 +16,6 @@ import { FeatureBadge } from '@ui/components/FeatureBadge';
 import { IconButton } from '@ui/components/IconButton';
 import { Column, Row } from '@ui/components/Layout';
 import { StatGrid, type StatItem } from '@ui/components/Stat';
-import { Tag } from '@ui/components/Tag';
 import { useIsCompact } from '@ui/theme';
 
 import { FeatureProfile } from './FeatureProfile';
@@ -55,8 +52,7 @@ interface FeatureSheetProps {
 export function FeatureSheet({ area, detail, onClose }: FeatureSheetProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const isPro = useStore(useAccount().entitlementStore, (state) => state.isPro);
-  const requirePro = useProGate();
+  const runWithPro = useProGate();
   const { properties } = detail;
   const subtitle = getFeatureSubtitle(properties, t);
   const stats = getFeatureStats(detail, formatter, t);
@@ -91,8 +87,8 @@ export function FeatureSheet({ area, detail, onClose }: FeatureSheetProps): Reac
       <Button
         icon="directions"
         label={t('map.detail.findWay')}
-        trailing={!isPro && <Tag label={t('common.pro')} />}
-        onPress={() => requirePro(openPlanner)}
+        trailing={<ProTag />}
+        onPress={() => runWithPro(openPlanner)}
       />
     </>
   );

@@ -9,8 +9,9 @@ import { getPackIssue } from '@core/offlinePack/packIssue';
 import type { OfflinePack } from '@core/offlinePack/types';
 import { useAccount } from '@features/common/appContext';
 import { useFormatter } from '@features/common/useFormatter';
+import { ProTag } from '@features/paywall/ProTag';
+import { useIsPro } from '@features/paywall/useIsPro';
 import { Button } from '@ui/components/Button';
-import { Tag } from '@ui/components/Tag';
 
 import { DownloadDialog } from './DownloadDialog';
 import { useStartDownload } from './useStartDownload';
@@ -43,8 +44,8 @@ function PackStatusButton({ pack }: { pack: OfflinePack }): ReactNode {
 
 export function DownloadButton({ area }: { area: SkiArea }): ReactNode {
   const { t } = useTranslation();
-  const { entitlementStore, offlinePacksStore } = useAccount();
-  const isPro = useStore(entitlementStore, (state) => state.isPro);
+  const { offlinePacksStore } = useAccount();
+  const isPro = useIsPro();
   const pack = useStore(offlinePacksStore, ({ packs }) =>
     packs.find((candidate) => candidate.area.id === area.id),
   );
@@ -61,7 +62,7 @@ export function DownloadButton({ area }: { area: SkiArea }): ReactNode {
           icon="tray-arrow-down"
           label={t('offlineMaps.download')}
           aria-label={t('offlineMaps.download')}
-          trailing={!isPro && <Tag label={t('common.pro')} />}
+          trailing={<ProTag />}
           onPress={() => (isPro ? setIsDialogOpen(true) : startDownload(area))}
           style={styles.button}
         />

@@ -5,25 +5,26 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@features/common/appContext';
 import { Screen, ScreenScrollView } from '@features/common/Screen';
+import { ProTag } from '@features/paywall/ProTag';
+import { useIsPro } from '@features/paywall/useIsPro';
 import { useProGate } from '@features/paywall/useProGate';
 import { AppText } from '@ui/components/AppText';
 import { Banner } from '@ui/components/Banner';
 import { Button } from '@ui/components/Button';
 import { EmptyState } from '@ui/components/EmptyState';
-import { Tag } from '@ui/components/Tag';
 
 import { PackCard } from './PackCard';
 import { useTotalSizeText } from './useTotalSizeText';
 
 function PackList(): ReactNode {
   const { t } = useTranslation();
-  const { entitlementStore, offlinePacksStore } = useAccount();
-  const isPro = useStore(entitlementStore, (state) => state.isPro);
+  const { offlinePacksStore } = useAccount();
+  const isPro = useIsPro();
   const packs = useStore(offlinePacksStore, (state) => state.packs);
   const totalSizeText = useTotalSizeText();
   const runWithPro = useProGate();
   const addButtonProps = {
-    trailing: !isPro && <Tag label={t('common.pro')} />,
+    trailing: <ProTag />,
     onPress: () => runWithPro(() => router.navigate('/offline-maps/add')),
   };
 

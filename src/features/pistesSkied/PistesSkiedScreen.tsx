@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { SkiArea } from '@core/area/types';
 import type { PisteProgress } from '@core/season/pisteProgress';
 import { ErrorState, LoadingState } from '@features/common/LoadStates';
-import { navigateBack } from '@features/common/navigateBack';
+import { MapBackButton } from '@features/common/MapBackButton';
 import { Screen, ScreenScrollView } from '@features/common/Screen';
 import { MapScaffold } from '@features/skiMap/MapScaffold';
 import { AppText } from '@ui/components/AppText';
@@ -72,12 +72,7 @@ export function PistesSkiedScreen(): ReactNode {
       collapsedFraction={0.45}
       topControls={
         <>
-          <IconButton
-            variant="map"
-            icon="arrow-left"
-            label={t('common.back')}
-            onPress={navigateBack}
-          />
+          <MapBackButton />
           {area && selectedPiste && (
             <ListCard style={{ flex: 1, paddingRight: 0, boxShadow: shadows.control }}>
               <PisteRow

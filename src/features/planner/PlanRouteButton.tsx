@@ -2,21 +2,18 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { SkiArea } from '@core/area/types';
-import { useAccount } from '@features/common/appContext';
+import { ProTag } from '@features/paywall/ProTag';
 import { useProGate } from '@features/paywall/useProGate';
 import { Button } from '@ui/components/Button';
-import { Tag } from '@ui/components/Tag';
 
 import { useSavedRoutes } from './saved/useSavedRoutes';
 
 export function PlanRouteButton({ area }: { area: SkiArea }): ReactNode {
   const { t } = useTranslation();
-  const isPro = useStore(useAccount().entitlementStore, (state) => state.isPro);
   const hasSavedRoutes = useSavedRoutes(area.id).length > 0;
-  const requirePro = useProGate();
+  const runWithPro = useProGate();
 
   function openPlanner(): void {
     router.navigate(`/planner/${area.id}`);
@@ -27,9 +24,9 @@ export function PlanRouteButton({ area }: { area: SkiArea }): ReactNode {
       label={t('planner.planRoute')}
       variant="outlined"
       icon="sign-direction"
-      trailing={!isPro && <Tag label={t('common.pro')} />}
+      trailing={<ProTag />}
       // Saved routes stay accessible after Pro has lapsed.
-      onPress={hasSavedRoutes ? openPlanner : () => requirePro(openPlanner)}
+      onPress={hasSavedRoutes ? openPlanner : () => runWithPro(openPlanner)}
       style={styles.button}
     />
   );

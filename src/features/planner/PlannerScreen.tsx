@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState, LoadingState } from '@features/common/LoadStates';
-import { navigateBack } from '@features/common/navigateBack';
+import { MapBackButton } from '@features/common/MapBackButton';
 import { Screen, ScreenScrollView } from '@features/common/Screen';
 import { useAreaMap, type AreaMap } from '@features/skiMap/useAreaMap';
 import { Banner } from '@ui/components/Banner';
 import { Button } from '@ui/components/Button';
-import { IconButton } from '@ui/components/IconButton';
 import { SegmentedControl } from '@ui/components/SegmentedControl';
 
 import { DraftActions } from './draft/DraftActions';
@@ -56,12 +55,7 @@ function AreaPlanner({
       hasFixedHeight={isManual && planner.isPro}
       topControls={
         <>
-          <IconButton
-            icon="arrow-left"
-            label={t('common.back')}
-            variant="map"
-            onPress={navigateBack}
-          />
+          <MapBackButton />
           {isManual && <DraftControls draft={draft} isEditable={planner.isPro} />}
         </>
       }

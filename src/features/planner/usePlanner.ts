@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { isLineFeature } from '@core/area/features';
 import type { MapFeature } from '@core/area/types';
@@ -7,7 +6,7 @@ import type { LatLon } from '@core/geo/types';
 import { summarizeRoute, type RouteSummary } from '@core/plannedRoute/summary';
 import type { Pace } from '@core/plannedRoute/timing';
 import type { PlannedRoute } from '@core/plannedRoute/types';
-import { useAccount } from '@features/common/appContext';
+import { useIsPro } from '@features/paywall/useIsPro';
 import type { AreaMap } from '@features/skiMap/useAreaMap';
 import type { CameraTarget } from '@services/mapView';
 
@@ -38,7 +37,7 @@ export interface Planner extends AreaMap {
 }
 
 export function usePlanner({ area, features }: AreaMap, destinationId?: string): Planner {
-  const isPro = useStore(useAccount().entitlementStore, (state) => state.isPro);
+  const isPro = useIsPro();
   const [selectedMode, setMode] = useState<PlannerMode>(destinationId ? 'search' : 'manual');
   const [initialDestination] = useState(
     () => features.find(({ properties }) => properties.id === destinationId) ?? null,

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_POINT_COUNT } from '@core/track/types';
-import { useServices } from '@features/common/appContext';
-import { useAction } from '@features/common/useAction';
 import { useFormatter } from '@features/common/useFormatter';
+import { useOpenSettings } from '@features/common/useOpenSettings';
 import { Banner } from '@ui/components/Banner';
 
 import type { RecordingProblem } from './useRecordingProblem';
@@ -16,10 +15,9 @@ interface ProblemBannerProps {
 
 export function ProblemBanner({ problem, onFinish }: ProblemBannerProps): ReactNode {
   const { t } = useTranslation();
-  const { device } = useServices();
   const maxPointCount = useFormatter().formatCount(MAX_POINT_COUNT).text;
-  const openSettings = useAction(() => device.openSettings());
-  const settingsAction = { label: t('recording.settings'), onPress: openSettings.run };
+  const openSettings = useOpenSettings();
+  const settingsAction = { label: t('recording.settings'), onPress: openSettings };
   const finishAction = { label: t('recording.finish'), onPress: onFinish };
   const title = t(`recording.problem.${problem}.title`);
   const message = `${title}. ${t(`recording.problem.${problem}.advice`, { maxPointCount })}`;

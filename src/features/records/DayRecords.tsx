@@ -36,7 +36,7 @@ export function DayRecords({ days }: { days: readonly DaySummary[] }): ReactNode
             icon={ICONS[metric]}
             quantity={formatters[metric](value)}
             day={day}
-            onPress={() => router.push(`/days/${day.id}`)}
+            onPress={() => router.navigate(`/days/${day.id}`)}
           />
         ))}
       </ListCard>

@@ -53,7 +53,7 @@ export function RunRecords({ days }: { days: readonly DaySummary[] }): ReactNode
                 icon={ICONS[metric]}
                 quantity={formatters[metric](value)}
                 day={day}
-                onPress={() => router.push(`/days/${dayId}/runs/${runIndex}`)}
+                onPress={() => router.navigate(`/days/${dayId}/runs/${runIndex}`)}
               />
             )
           );

@@ -5,15 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { excludeRun } from '@core/track/edits';
 import type { Run } from '@core/track/types';
 import { ConfirmDialog } from '@features/common/dialogs/ConfirmDialog';
-import { MenuDialog } from '@features/common/dialogs/MenuDialog';
+import { MenuButton } from '@features/common/MenuButton';
 import { useOpenedDay } from '@features/daySummary/openedDay/openedDayContext';
-import { IconButton } from '@ui/components/IconButton';
 
 export function RunActions({ run }: { run: Run }): ReactNode {
   const { t } = useTranslation();
   const { day, applyEdit } = useOpenedDay();
-  const [dialog, setDialog] = useState<'menu' | 'exclude' | null>(null);
-  const closeDialog = (): void => setDialog(null);
+  const [isConfirming, setIsConfirming] = useState(false);
   const showDay = (): void => router.dismissTo(`/days/${day.id}`);
 
   async function confirmExclusion(): Promise<void> {
@@ -24,33 +22,25 @@ export function RunActions({ run }: { run: Run }): ReactNode {
 
   return (
     <>
-      <IconButton
+      <MenuButton
         variant="map"
-        icon="dots-horizontal"
-        label={t('common.more')}
-        onPress={() => setDialog('menu')}
+        title={t('run.numbered', { number: run.index + 1 })}
+        items={[
+          { icon: 'calendar-outline', label: t('run.showDay'), onPress: showDay },
+          {
+            icon: 'eye-off-outline',
+            label: t('run.exclude'),
+            onPress: () => setIsConfirming(true),
+          },
+        ]}
       />
-      {dialog === 'menu' && (
-        <MenuDialog
-          title={t('run.numbered', { number: run.index + 1 })}
-          items={[
-            { icon: 'calendar-outline', label: t('run.showDay'), onPress: showDay },
-            {
-              icon: 'eye-off-outline',
-              label: t('run.exclude'),
-              onPress: () => setDialog('exclude'),
-            },
-          ]}
-          onClose={closeDialog}
-        />
-      )}
-      {dialog === 'exclude' && (
+      {isConfirming && (
         <ConfirmDialog
           title={t('run.excludeQuestion')}
           message={t('run.excludeExplanation')}
           confirmLabel={t('run.excludeConfirm')}
           onConfirm={confirmExclusion}
-          onClose={closeDialog}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

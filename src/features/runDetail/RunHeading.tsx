@@ -32,7 +32,7 @@ function PisteChip({ piste }: { piste: PisteLabel }): ReactNode {
 }
 
 /** One row for any number of pistes, so that the step buttons do not move from run to run. */
-function PisteRow({ pistes }: { pistes: readonly PisteLabel[] }): ReactNode {
+function PisteChipList({ pistes }: { pistes: readonly PisteLabel[] }): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollView
@@ -84,7 +84,7 @@ export function RunHeading({ run }: { run: Run }): ReactNode {
           onPress={() => showRun(run.index + 1)}
         />
       </Row>
-      <PisteRow key={run.index} pistes={run.pistes} />
+      <PisteChipList key={run.index} pistes={run.pistes} />
     </Column>
   );
 }

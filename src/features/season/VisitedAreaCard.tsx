@@ -33,7 +33,9 @@ export function VisitedAreaCard({
   }
 
   return (
-    <Touchable onPress={() => router.push({ pathname: `/pistes/${area.id}`, params: { season } })}>
+    <Touchable
+      onPress={() => router.navigate({ pathname: `/pistes/${area.id}`, params: { season } })}
+    >
       <Card>
         <Row gap="sm">
           <Column fill gap="sm">

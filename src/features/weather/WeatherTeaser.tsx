@@ -45,7 +45,7 @@ function TeaserButton({
   return (
     <Touchable
       aria-label={label}
-      onPress={() => router.push(`/weather/${areaId}`)}
+      onPress={() => router.navigate(`/weather/${areaId}`)}
       style={[styles.button, { backgroundColor: colors.secondaryContainer }]}
     >
       <WeatherIcon weatherCode={weatherCode} size={isCompact ? 24 : 28} />

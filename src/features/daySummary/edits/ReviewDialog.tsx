@@ -87,7 +87,7 @@ export function ReviewDialog({ items, onClose }: ReviewDialogProps): ReactNode {
 
   function openTrimEditor(): void {
     onClose();
-    router.push(`/days/${day.id}/trim`);
+    router.navigate(`/days/${day.id}/trim`);
   }
 
   return (

@@ -1,14 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { BoundingBox } from '@core/geo/types';
 import { getPositionAtTime } from '@core/track/views/trackPosition';
 import type { TrackView } from '@core/track/views/trackView';
-import { navigateBack } from '@features/common/navigateBack';
+import { MapBackButton } from '@features/common/MapBackButton';
 import { MapScaffold } from '@features/skiMap/MapScaffold';
 import type { MapLine } from '@features/skiMap/overlayData';
-import { IconButton } from '@ui/components/IconButton';
 
 import type { CursorStore } from './cursorStore';
 import { useOpenedDay } from './openedDayContext';
@@ -37,7 +35,6 @@ export function TrackScaffold({
   collapsedFraction = 0.62,
   children,
 }: TrackScaffoldProps): ReactNode {
-  const { t } = useTranslation();
   const { day, areaMap } = useOpenedDay();
   const cursorT = useStore(cursorStore, (state) => state.cursorT);
   const cameraTarget = useMemo(() => bounds && { bounds }, [bounds]);
@@ -53,12 +50,7 @@ export function TrackScaffold({
       collapsedFraction={collapsedFraction}
       topControls={
         <>
-          <IconButton
-            variant="map"
-            icon="arrow-left"
-            label={t('common.back')}
-            onPress={navigateBack}
-          />
+          <MapBackButton />
           {actions}
         </>
       }

@@ -14,14 +14,14 @@ import { Legend } from './Legend';
 
 export function LayerButton({ convention }: { convention: DifficultyConvention }): ReactNode {
   const { t } = useTranslation();
-  const requirePro = useProGate();
+  const runWithPro = useProGate();
   const setPrefersSatellite = useAction(useAccount().baseMapStore.getState().setPrefersSatellite);
   const [isOpen, setIsOpen] = useState(false);
 
   function handleChange(isSatellite: boolean): void {
     setIsOpen(false);
     if (isSatellite) {
-      requirePro(() => setPrefersSatellite.run(true));
+      runWithPro(() => setPrefersSatellite.run(true));
     } else {
       void setPrefersSatellite.run(false);
     }

@@ -5,12 +5,12 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@features/common/appContext';
 import { useIsOnline } from '@features/common/useIsOnline';
+import { ProTag } from '@features/paywall/ProTag';
 import { useTileLayer } from '@features/skiMap/useTileLayer';
 import { AppText } from '@ui/components/AppText';
 import { Banner } from '@ui/components/Banner';
 import { Icon } from '@ui/components/Icon';
 import { Row } from '@ui/components/Layout';
-import { Tag } from '@ui/components/Tag';
 import { Touchable } from '@ui/components/Touchable';
 import { useColors } from '@ui/theme';
 import { radii, spacing } from '@ui/tokens';
@@ -50,9 +50,8 @@ function LayerOption({ layer, isSelected, isDisabled, tag, onPress }: LayerOptio
 
 export function LayerPicker({ onChange }: { onChange: (isSatellite: boolean) => void }): ReactNode {
   const { t } = useTranslation();
-  const { baseMapStore, entitlementStore } = useAccount();
+  const { baseMapStore } = useAccount();
   const hasSatellite = useStore(baseMapStore, ({ layers }) => Boolean(layers?.satellite));
-  const isPro = useStore(entitlementStore, (state) => state.isPro);
   const isOnline = useIsOnline();
   const { isSatellite } = useTileLayer();
   return (
@@ -63,7 +62,7 @@ export function LayerPicker({ onChange }: { onChange: (isSatellite: boolean) => 
           layer="satellite"
           isSelected={isSatellite}
           isDisabled={!hasSatellite}
-          tag={hasSatellite && !isPro && <Tag label={t('common.pro')} />}
+          tag={hasSatellite && <ProTag />}
           onPress={() => onChange(true)}
         />
       </Row>

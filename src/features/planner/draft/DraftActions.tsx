@@ -1,24 +1,18 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RouteStep } from '@core/plannedRoute/types';
-import { getFeatureName } from '@features/common/featureLabels';
+import { getFeatureName, getSequenceName } from '@features/common/featureLabels';
 import { Banner } from '@ui/components/Banner';
 
 import { FollowButton } from '../route/FollowButton';
 import { SaveRouteButton } from '../saved/SaveRouteButton';
 import type { Planner } from '../usePlanner';
 
-function suggestRouteName(steps: readonly RouteStep[], t: TFunction): string {
-  const outerSteps = [...steps.slice(0, 1), ...steps.slice(-1)];
-  return [...new Set(outerSteps.map(({ feature }) => getFeatureName(feature, t)))].join(' – ');
-}
-
 export function DraftActions({ planner }: { planner: Planner }): ReactNode {
   const { t } = useTranslation();
   const { area, draft, editor, summary } = planner;
   const { savedRoute, steps } = draft;
+  const features = steps.map(({ feature }) => feature);
   const unconnectedStep = summary.steps.findLast(({ isConnected }) => !isConnected);
   return (
     <>
@@ -39,7 +33,7 @@ export function DraftActions({ planner }: { planner: Planner }): ReactNode {
           route={{
             id: savedRoute?.id,
             areaId: area.id,
-            name: savedRoute?.name ?? suggestRouteName(steps, t),
+            name: savedRoute?.name ?? getSequenceName(features, t),
             steps,
           }}
           label={t(savedRoute ? 'planner.saveChanges' : 'planner.saveRoute')}

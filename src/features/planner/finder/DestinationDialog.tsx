@@ -7,8 +7,11 @@ import type { DifficultyConvention, MapFeature, MapFeatureProperties } from '@co
 import type { LatLon } from '@core/geo/types';
 import { listDestinations, searchDestinations } from '@core/plannedRoute/destinations';
 import { Dialog } from '@features/common/dialogs/Dialog';
-import { getFeatureName, getFeatureTypeLabel } from '@features/common/featureLabels';
-import { getFeatureSubtitle } from '@features/common/featureSubtitle';
+import {
+  getFeatureName,
+  getFeatureSubtitle,
+  getFeatureTypeLabel,
+} from '@features/common/featureLabels';
 import { useFormatter } from '@features/common/useFormatter';
 import { AppText } from '@ui/components/AppText';
 import { Banner } from '@ui/components/Banner';

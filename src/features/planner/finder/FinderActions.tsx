@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@features/common/appContext';
 import { getFeatureName } from '@features/common/featureLabels';
 import { LoadingState } from '@features/common/LoadStates';
-import { useAction } from '@features/common/useAction';
 import { useFormatter } from '@features/common/useFormatter';
+import { useOpenSettings } from '@features/common/useOpenSettings';
 import { Banner } from '@ui/components/Banner';
 import { Column, Row } from '@ui/components/Layout';
 import { touchTargets } from '@ui/tokens';
@@ -18,8 +17,7 @@ import type { RouteFinder } from './useRouteFinder';
 function OutcomeNotice({ finder }: { finder: RouteFinder }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { device } = useServices();
-  const openSettings = useAction(() => device.openSettings());
+  const openSettings = useOpenSettings();
   const { outcome, start } = finder;
 
   switch (outcome.status) {
@@ -41,7 +39,7 @@ function OutcomeNotice({ finder }: { finder: RouteFinder }): ReactNode {
         <Banner
           tone="warning"
           message={t('planner.find.status.locationDenied')}
-          action={{ label: t('common.openSettings'), onPress: openSettings.run }}
+          action={{ label: t('common.openSettings'), onPress: openSettings }}
         />
       );
     case 'startTooFar':

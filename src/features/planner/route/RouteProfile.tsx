@@ -4,27 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { DifficultyConvention } from '@core/area/types';
 import { buildElevationProfile } from '@core/plannedRoute/summary';
 import type { RouteStep } from '@core/plannedRoute/types';
+import { getChartColor } from '@features/common/getChartColor';
 import { useFormatter } from '@features/common/useFormatter';
 import { AreaChart } from '@ui/charts/AreaChart';
 import { SectionLabel } from '@ui/components/SectionLabel';
-import { getPisteColor } from '@ui/pisteColor';
 import { useColors } from '@ui/theme';
-import { pisteColors, type Colors } from '@ui/tokens';
 
 const CHART_HEIGHT = 110;
-
-function getSectionColor(
-  feature: RouteStep['feature'],
-  convention: DifficultyConvention,
-  colors: Colors,
-): string {
-  if (feature.kind === 'lift') {
-    return colors.textSecondary;
-  }
-  const color = getPisteColor(feature, convention);
-  // Black has no contrast on the dark surface.
-  return color === pisteColors.black ? colors.textPrimary : color;
-}
 
 interface RouteProfileProps {
   steps: readonly RouteStep[];
@@ -39,7 +25,7 @@ export function RouteProfile({ steps, convention }: RouteProfileProps): ReactNod
   const series = useMemo(
     () =>
       (profile?.sections ?? []).map(({ feature, points }) => ({
-        color: getSectionColor(feature, convention, colors),
+        color: getChartColor(feature, convention, colors),
         points: points.map(({ distanceM, elevationM }) => ({
           x: distanceM,
           y: formatter.units.height.convert(elevationM),

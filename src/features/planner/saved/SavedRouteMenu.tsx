@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PlannedRoute } from '@core/plannedRoute/types';
 import { useAccount } from '@features/common/appContext';
 import { ConfirmDialog } from '@features/common/dialogs/ConfirmDialog';
-import { MenuDialog } from '@features/common/dialogs/MenuDialog';
-import { IconButton } from '@ui/components/IconButton';
+import { MenuButton } from '@features/common/MenuButton';
 
 import { RouteNameDialog } from './RouteNameDialog';
 
@@ -17,7 +16,7 @@ interface SavedRouteMenuProps {
 export function SavedRouteMenu({ route: { id, name }, onDeleted }: SavedRouteMenuProps): ReactNode {
   const { t } = useTranslation();
   const { renameRoute, deleteRoute } = useAccount().plannedRoutesStore.getState();
-  const [dialog, setDialog] = useState<'menu' | 'rename' | 'delete' | null>(null);
+  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
 
   function closeDialog(): void {
     setDialog(null);
@@ -25,30 +24,23 @@ export function SavedRouteMenu({ route: { id, name }, onDeleted }: SavedRouteMen
 
   return (
     <>
-      <IconButton
-        icon="dots-vertical"
+      <MenuButton
         label={t('planner.saved.options', { name })}
-        onPress={() => setDialog('menu')}
+        title={name}
+        items={[
+          {
+            icon: 'pencil-outline',
+            label: t('common.rename'),
+            onPress: () => setDialog('rename'),
+          },
+          {
+            icon: 'trash-can-outline',
+            label: t('common.delete'),
+            isDestructive: true,
+            onPress: () => setDialog('delete'),
+          },
+        ]}
       />
-      {dialog === 'menu' && (
-        <MenuDialog
-          title={name}
-          items={[
-            {
-              icon: 'pencil-outline',
-              label: t('common.rename'),
-              onPress: () => setDialog('rename'),
-            },
-            {
-              icon: 'trash-can-outline',
-              label: t('common.delete'),
-              isDestructive: true,
-              onPress: () => setDialog('delete'),
-            },
-          ]}
-          onClose={closeDialog}
-        />
-      )}
       {dialog === 'rename' && (
         <RouteNameDialog
           title={t('planner.saved.renameTitle')}
