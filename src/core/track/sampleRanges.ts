@@ -57,21 +57,34 @@ export function findStepRanges(
   return ranges;
 }
 
+export interface Part extends IndexRange {
+  samples: Sample[];
+  isInRange: boolean;
+}
+
 /** Cuts `samples` into the ordered, disjoint `ranges` and the parts between them. */
 export function partitionSamples(
   samples: readonly Sample[],
   ranges: readonly IndexRange[],
-): { samples: Sample[]; isInRange: boolean }[] {
-  const boundaries = [0, ...ranges.flatMap(({ startIndex, endIndex }) => [startIndex, endIndex])];
-  return boundaries
-    .map((startIndex, index) => {
-      const endIndex = boundaries[index + 1] ?? samples.length - 1;
-      return {
-        samples: sliceSamples(samples, { startIndex, endIndex }),
-        isInRange: index % 2 === 1,
-      };
-    })
-    .filter((part) => part.samples.length > 1);
+): Part[] {
+  const parts: Part[] = [];
+  let startIndex = 0;
+  const appendPart = (endIndex: number, isInRange: boolean): void => {
+    if (endIndex <= startIndex) return;
+    parts.push({
+      startIndex,
+      endIndex,
+      samples: samples.slice(startIndex, endIndex + 1),
+      isInRange,
+    });
+    startIndex = endIndex;
+  };
+  for (const range of ranges) {
+    appendPart(range.startIndex, false);
+    appendPart(range.endIndex, true);
+  }
+  appendPart(samples.length - 1, false);
+  return parts;
 }
 
 /** Covers `samples` with adjacent ranges of at least `lengthM`; the last may be shorter. */

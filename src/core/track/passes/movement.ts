@@ -1,9 +1,16 @@
-import { max } from 'd3-array';
+import { max, sum } from 'd3-array';
 
 import { MS_PER_SECOND } from '@core/time/constants';
 
 import { findStepRanges, type IndexRange, sliceSamples } from '../sampleRanges';
-import { getDurationSec, getLastSample, getSample, KMH_PER_MS, type Sample } from '../samples';
+import {
+  getDurationSec,
+  getLastSample,
+  getPathLengthM,
+  getSample,
+  KMH_PER_MS,
+  type Sample,
+} from '../samples';
 import { getStepDistanceM, MAX_ACCURACY_M } from './filter';
 
 const MIN_MOVING_SPEED_MS = 1 / KMH_PER_MS;
@@ -69,13 +76,15 @@ function markDwells(samples: readonly Sample[]): void {
   }
 }
 
-/** Drift stays within the position error, and the receiver's speed does not confirm it. */
+/** Drift stays within the position error, and the receiver's speed confirms at most half of it. */
 function isDrift(samples: readonly Sample[]): boolean {
   const start = getSample(samples, 0).point;
   const maxRadiusM = DRIFT_RADIUS_PER_ACCURACY * MAX_ACCURACY_M;
   if (getStepDistanceM(start, getLastSample(samples).point) > maxRadiusM) return false;
-  const confirmed = samples.filter(({ point }) => (point.speedMs ?? 0) >= CONFIRMING_SPEED_MS);
-  if (confirmed.length > samples.length / 2) return false;
+  const confirmedM = sum(samples.slice(1), ({ point, stepM }) =>
+    (point.speedMs ?? 0) >= CONFIRMING_SPEED_MS ? stepM : 0,
+  );
+  if (confirmedM > getPathLengthM(samples) / 2) return false;
   const worstAccuracyM = max(samples, ({ point }) => point.accuracyM) ?? 0;
   const radiusM = Math.max(MIN_DRIFT_RADIUS_M, DRIFT_RADIUS_PER_ACCURACY * worstAccuracyM);
   return samples.every(({ point }) => getStepDistanceM(start, point) <= radiusM);

@@ -2,7 +2,8 @@ import { getSample, KMH_PER_MS, type Sample } from '../samples';
 import { MAX_SPEED_MS } from './filter';
 
 const AVERAGE_WINDOW_SEC = 3;
-const MAX_ACCELERATION_MS2 = 5;
+/** A receiver's speed this far above both neighbors is a spike, however far apart the fixes are. */
+const MAX_PEAK_MS = 5;
 
 /** A position error spoils up to two steps, which the median of five ignores. */
 const MEDIAN_RADIUS = 2;
@@ -13,12 +14,9 @@ export function toRoundedKmh(speedMs: number): number {
 
 /** Returns null for a missing speed, and for a spike above both neighbors. */
 function getReceiverSpeedMs(samples: readonly Sample[], index: number): number | null {
-  const {
-    point: { speedMs },
-    stepSec,
-  } = getSample(samples, index);
+  const { speedMs } = getSample(samples, index).point;
   if (!speedMs || speedMs < 0 || speedMs > MAX_SPEED_MS) return null;
-  const minNeighborSpeedMs = speedMs - MAX_ACCELERATION_MS2 * stepSec;
+  const minNeighborSpeedMs = speedMs - MAX_PEAK_MS;
   const isPlausible =
     index === 0 ||
     (samples[index - 1]?.point.speedMs ?? 0) >= minNeighborSpeedMs ||

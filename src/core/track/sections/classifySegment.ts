@@ -1,14 +1,14 @@
 import type { AreaIndex } from '../matching/areaIndex';
 import { findLongGaps } from '../passes/gaps';
 import { findRests } from '../passes/movement';
-import { type IndexRange, partitionSamples, sliceSamples } from '../sampleRanges';
+import { type IndexRange, type Part, partitionSamples, sliceSamples } from '../sampleRanges';
 import { getTimeRange, type Sample } from '../samples';
 import type { DayEdits, TimeRange } from '../types';
 import { findDescents, isLiftRide, isRun } from './descents';
+import { findDrives } from './drives';
 import { joinLeadIns } from './leadIns';
 import { findLiftDownRides } from './liftDown';
 import { createSection, type Section } from './section';
-import { findDrives } from './vehicle';
 
 interface ClassificationContext {
   area: AreaIndex;
@@ -60,20 +60,31 @@ function splitAtLongGaps(movement: Sample[], context: ClassificationContext): Se
   );
 }
 
-function splitAtDrives(movement: Sample[], context: ClassificationContext): Section[] {
-  const drives = omitIncludedRanges(movement, findDrives(movement, context.area), context.edits);
-  return partitionSamples(movement, drives).flatMap(({ samples, isInRange }) =>
-    isInRange ? createSection('vehicle', samples) : splitAtLongGaps(samples, context),
+function partitionAtRests(samples: Sample[]): Part[] {
+  return partitionSamples(samples, findRests(samples));
+}
+
+function classifyRestsAndMovements(parts: Part[], context: ClassificationContext): Section[] {
+  return parts.flatMap(({ samples, isInRange }) =>
+    isInRange ? createSection('rest', samples) : splitAtLongGaps(samples, context),
   );
 }
 
-/** Covers a segment with sections. It splits at rests, drives, long gaps and descents, in that order. */
-export function classifySegment(segment: Sample[], context: ClassificationContext): Section[] {
-  const sections = partitionSamples(segment, findRests(segment)).flatMap(
-    ({ samples, isInRange }) =>
-      isInRange ? createSection('rest', samples) : splitAtDrives(samples, context),
+function splitAtDrives(segment: Sample[], context: ClassificationContext): Section[] {
+  const parts = partitionAtRests(segment);
+  const movements = parts.filter(({ isInRange }) => !isInRange);
+  const drives = omitIncludedRanges(segment, findDrives(movements, context.area), context.edits);
+  if (drives.length === 0) return classifyRestsAndMovements(parts, context);
+  return partitionSamples(segment, drives).flatMap(({ samples, isInRange }) =>
+    isInRange
+      ? createSection('vehicle', samples)
+      : classifyRestsAndMovements(partitionAtRests(samples), context),
   );
-  return joinLeadIns(sections).map((section) => {
+}
+
+/** Covers a segment with sections. It splits at drives, rests, long gaps and descents, in that order. */
+export function classifySegment(segment: Sample[], context: ClassificationContext): Section[] {
+  return joinLeadIns(splitAtDrives(segment, context)).map((section) => {
     const isExcluded =
       section.kind === 'run' && isCoveredBy(section.samples, context.edits.excludedRanges);
     return isExcluded ? { ...section, kind: 'userExcluded' } : section;

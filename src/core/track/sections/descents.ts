@@ -1,4 +1,5 @@
 import { MIN_DROP_M } from '../passes/altitude';
+import { getStepSpeedMs } from '../passes/speed';
 import { type IndexRange } from '../sampleRanges';
 import { getClimbM, getDurationSec, getSample, type Sample } from '../samples';
 
@@ -6,6 +7,30 @@ const MAX_CLIMB_IN_RUN_M = 10;
 const MIN_RUN_SEC = 30;
 const MIN_RUN_VERTICAL_M = 20;
 const MIN_LIFT_SEC = 30;
+
+const MIN_GLIDING_SPEED_MS = 2;
+const MAX_ALTITUDE_DRIFT_MS = 0.2;
+
+function isGliding(sample: Sample): boolean {
+  const receiverSpeedMs = sample.point.speedMs ?? 0;
+  const speedMs = receiverSpeedMs > 0 ? receiverSpeedMs : getStepSpeedMs(sample);
+  return sample.isMoving && speedMs >= MIN_GLIDING_SPEED_MS;
+}
+
+/**
+ * On a walk across a summit the highest altitude is an error's peak. Before the first glide, a loss
+ * of height that is slower than altitude drift therefore does not start the descent.
+ */
+function trimLevelWalk(samples: readonly Sample[], descent: IndexRange): IndexRange {
+  let { startIndex } = descent;
+  for (let index = startIndex + 1; index < descent.endIndex; index += 1) {
+    const sample = getSample(samples, index);
+    if (isGliding(sample)) break;
+    const walk = [getSample(samples, startIndex), sample];
+    if (-getClimbM(walk) <= MAX_ALTITUDE_DRIFT_MS * getDurationSec(walk)) startIndex = index;
+  }
+  return { ...descent, startIndex };
+}
 
 /** Returns the end of the level run-out that follows the lowest point of a descent. */
 function findRunOutEndIndex(samples: readonly Sample[], bottomIndex: number): number {
@@ -19,7 +44,7 @@ function findRunOutEndIndex(samples: readonly Sample[], bottomIndex: number): nu
 
 /**
  * Finds the descents between two rests. Each extends from its summit to a climb of more than 10 m
- * or to the last sample, and includes the level ground at its ends.
+ * or to the last sample, and includes the level glides at its ends.
  */
 export function findDescents(samples: readonly Sample[]): IndexRange[] {
   const descents: IndexRange[] = [];
@@ -45,7 +70,7 @@ export function findDescents(samples: readonly Sample[]): IndexRange[] {
   if (bottom) descents.push({ startIndex: summit.index, endIndex: samples.length - 1 });
   const [first] = descents;
   if (first && getClimbM(samples.slice(0, first.startIndex + 1)) < MIN_DROP_M) first.startIndex = 0;
-  return descents;
+  return descents.map((descent) => trimLevelWalk(samples, descent));
 }
 
 function getHighestSample(samples: readonly Sample[]): Sample {

@@ -61,6 +61,9 @@ describe('a lift ridden down', () => {
 });
 
 describe('a drive', () => {
+  const parkingLot = buildDrive({ verticalM: 0, distanceM: 150, durationSec: 55 });
+  const gentleRun = buildDescent({ verticalM: 100, distanceM: 1000, durationSec: 160 });
+
   test.each([
     ['a valley road', [buildDrive()]],
     ['a mountain road', [buildDrive({ verticalM: 400 })]],
@@ -80,6 +83,43 @@ describe('a drive', () => {
 
   test('leaves the run that it follows without a stop', () => {
     expectWithin(analyzeTrack(buildTrack([buildDescent(), buildDrive()])).verticalM, 300, 15);
+  });
+
+  test('includes the slow parts between its traffic stops', () => {
+    const village = buildDrive({ verticalM: 40, distanceM: 900, durationSec: 130 });
+    const stop = buildStop({ durationSec: 90 });
+    const legs = [parkingLot, stop, village, stop, buildDrive(), stop, village];
+
+    const analysis = analyzeTrack(buildTrack([buildDescent(), buildStop(), ...legs]));
+
+    expect(analysis).toMatchObject({ distanceM: 1200, exclusions: [{ reason: 'vehicle' }] });
+  });
+
+  test('at 25 km/h through a level village adds nothing', () => {
+    const village = buildDrive({ verticalM: 10, distanceM: 1500, durationSec: 216 });
+
+    const analysis = analyzeTrack(buildTrack([parkingLot, village], { noiseSeed: 1 }));
+
+    expect(analysis).toMatchObject({ distanceM: 0, verticalM: 0, movingSec: 0 });
+  });
+
+  test('leaves a gentle run before a long stop', () => {
+    const legs = [gentleRun, buildStop({ durationSec: 200 }), buildDrive()];
+
+    expect(analyzeTrack(buildTrack(legs)).runCount).toBe(1);
+  });
+
+  test('leaves a gentle run on a mapped piste before a short stop', () => {
+    const features = [buildPiste({ coordinates: buildLegCoordinates(gentleRun) })];
+    const points = buildTrack([gentleRun, buildStop(), buildDrive()]);
+
+    expect(analyzeTrack(points, { features }).runCount).toBe(1);
+  });
+
+  test('is not an unmapped cat track at 20 km/h', () => {
+    const catTrack = buildDescent({ verticalM: 80, distanceM: 2000, durationSec: 360 });
+
+    expect(analyzeTrack(buildTrack([catTrack], { noiseSeed: 1 })).exclusions).toEqual([]);
   });
 
   test('is not a long, flat, mapped piste', () => {

@@ -38,6 +38,22 @@ describe('runs', () => {
     expect(runs).toMatchObject([{ startT: getTrackTime(0), distanceM: 500, verticalM: 108 }]);
   });
 
+  test('a run omits a walk with drifting altitude before it', () => {
+    const walk = buildDescent({ verticalM: 8, distanceM: 120, durationSec: 120 });
+
+    expectWithin(analyzeLegs(walk, DESCENT).runDistanceM, 400, 3);
+  });
+
+  test('a walk with 25 m of altitude drift is no run', () => {
+    const walk = buildDescent({ verticalM: 25, distanceM: 300, durationSec: 300 });
+
+    expect(analyzeLegs(walk).runCount).toBe(0);
+  });
+
+  test('a steep descent at walking speed is a run', () => {
+    expect(analyzeLegs(buildDescent({ verticalM: 100, durationSec: 330 })).runVerticalM).toBe(100);
+  });
+
   test('a run omits a glide before a long rest', () => {
     expect(analyzeLegs(GLIDE, buildStop({ durationSec: 600 }), DESCENT).runDistanceM).toBe(400);
   });

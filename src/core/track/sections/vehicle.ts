@@ -1,3 +1,7 @@
+import { extent, sum } from 'd3-array';
+
+import { getDistanceM } from '@core/geo/distance';
+
 import type { AreaIndex } from '../matching/areaIndex';
 import { MATCH_RADIUS_M } from '../matching/lineIndex';
 import { matchLift } from '../matching/matchLift';
@@ -29,6 +33,11 @@ const GRAVITY_MS2 = 9.81;
 const MIN_SNOW_FRICTION = 0.02;
 const MIN_AIR_DRAG_PER_M = 0.0015;
 
+const LEVEL_ROAD_LENGTH_M = 1000;
+const MAX_LEVEL_ROAD_RELIEF_M = 25;
+const MIN_LEVEL_ROAD_STRAIGHTNESS = 0.4;
+const MAX_SKATING_SPEED_MS = 18 / KMH_PER_MS;
+
 const MIN_MOUNTAIN_ROAD_LENGTH_M = 3000;
 /** Where pistes are mapped, being off them is further evidence, so less length is needed. */
 const MIN_OFF_PISTE_ROAD_LENGTH_M = 1000;
@@ -55,6 +64,24 @@ function isPowered(samples: readonly Sample[]): boolean {
   return resistance * lengthM > kineticEnergy + potentialEnergy;
 }
 
+/** A slow drive: no skier keeps this speed for so long on level ground. */
+function isLevelRoad(samples: readonly Sample[]): boolean {
+  const lengthM = getPathLengthM(samples);
+  if (lengthM < LEVEL_ROAD_LENGTH_M || Math.abs(getClimbM(samples)) > MAX_LEVEL_ROAD_RELIEF_M)
+    return false;
+  // Indoor positions also jump fast and far, but back and forth.
+  const chordM = getDistanceM(getSample(samples, 0).point, getLastSample(samples).point);
+  if (chordM < MIN_LEVEL_ROAD_STRAIGHTNESS * lengthM) return false;
+  const [minAltM = 0, maxAltM = 0] = extent(samples, ({ altM }) => altM);
+  const hasAltitudes = samples.every(({ point }) => point.altM);
+  const movingSamples = samples.slice(1).filter(({ isMoving }) => isMoving);
+  const speedMs =
+    sum(movingSamples, ({ stepM }) => stepM) / sum(movingSamples, ({ stepSec }) => stepSec);
+  return (
+    hasAltitudes && maxAltM - minAltM <= MAX_LEVEL_ROAD_RELIEF_M && speedMs > MAX_SKATING_SPEED_MS
+  );
+}
+
 /** A car rolling down a pass needs no power, but is faster for longer than a skier on that gradient. */
 function isMountainRoad(samples: readonly Sample[], { pistes }: AreaIndex): boolean {
   const lengthM = getPathLengthM(samples);
@@ -64,7 +91,7 @@ function isMountainRoad(samples: readonly Sample[], { pistes }: AreaIndex): bool
   return lengthM >= (isMapped ? MIN_OFF_PISTE_ROAD_LENGTH_M : MIN_MOUNTAIN_ROAD_LENGTH_M);
 }
 
-function isOnPisteOrLift(samples: readonly Sample[], { pistes, lifts }: AreaIndex): boolean {
+export function isOnPisteOrLift(samples: readonly Sample[], { pistes, lifts }: AreaIndex): boolean {
   const probes = getSpacedPositions(samples, ROAD_BLOCK_LENGTH_M);
   const pisteProbes = probes.filter(
     (probe) => pistes.findNearbyLines(probe, MATCH_RADIUS_M).length > 0,
@@ -72,17 +99,24 @@ function isOnPisteOrLift(samples: readonly Sample[], { pistes, lifts }: AreaInde
   return pisteProbes.length > MAX_PISTE_SHARE * probes.length || matchLift(samples, lifts) !== null;
 }
 
-function isDrive(samples: readonly Sample[], area: AreaIndex): boolean {
-  const hasPoweredPart = splitByDistance(samples, POWERED_LENGTH_M).some((range) =>
-    isPowered(sliceSamples(samples, range)),
-  );
-  return (hasPoweredPart || isMountainRoad(samples, area)) && !isOnPisteOrLift(samples, area);
+function splitIntoBlocks(samples: readonly Sample[], lengthM: number): Sample[][] {
+  return splitByDistance(samples, lengthM).map((range) => sliceSamples(samples, range));
 }
 
-/** Finds the drives between two rests. A drive extends as far as the gradient is that of a road. */
-export function findDrives(samples: readonly Sample[], area: AreaIndex): IndexRange[] {
-  const roadBlocks = splitByDistance(samples, ROAD_BLOCK_LENGTH_M).filter((range) =>
-    isRoadBlock(sliceSamples(samples, range)),
+/** True if the motion on `road` is evidence of a vehicle. */
+export function isDrive(road: readonly Sample[], area: AreaIndex): boolean {
+  const hasVehicleMotion =
+    splitIntoBlocks(road, POWERED_LENGTH_M).some(isPowered) ||
+    splitIntoBlocks(road, LEVEL_ROAD_LENGTH_M).some(isLevelRoad) ||
+    isMountainRoad(road, area);
+  return hasVehicleMotion && !isOnPisteOrLift(road, area);
+}
+
+/** Finds the parts of a movement that have the gradient of a road. */
+export function findRoads(samples: readonly Sample[]): IndexRange[] {
+  return mergeRanges(
+    splitByDistance(samples, ROAD_BLOCK_LENGTH_M).filter((range) =>
+      isRoadBlock(sliceSamples(samples, range)),
+    ),
   );
-  return mergeRanges(roadBlocks).filter((range) => isDrive(sliceSamples(samples, range), area));
 }
