@@ -3,7 +3,7 @@ import { MAX_SPEED_MS } from './filter';
 
 const AVERAGE_WINDOW_SEC = 3;
 /** A receiver's speed this far above both neighbors is a spike, however far apart the fixes are. */
-const MAX_PEAK_MS = 5;
+const MAX_EXCESS_SPEED_MS = 5;
 
 /** A position error spoils up to two steps, which the median of five ignores. */
 const MEDIAN_RADIUS = 2;
@@ -16,7 +16,7 @@ export function toRoundedKmh(speedMs: number): number {
 function getReceiverSpeedMs(samples: readonly Sample[], index: number): number | null {
   const { speedMs } = getSample(samples, index).point;
   if (!speedMs || speedMs < 0 || speedMs > MAX_SPEED_MS) return null;
-  const minNeighborSpeedMs = speedMs - MAX_PEAK_MS;
+  const minNeighborSpeedMs = speedMs - MAX_EXCESS_SPEED_MS;
   const isPlausible =
     index === 0 ||
     (samples[index - 1]?.point.speedMs ?? 0) >= minNeighborSpeedMs ||

@@ -9,7 +9,7 @@ const MIN_RUN_VERTICAL_M = 20;
 const MIN_LIFT_SEC = 30;
 
 const MIN_GLIDING_SPEED_MS = 2;
-const MAX_ALTITUDE_DRIFT_MS = 0.2;
+const MAX_ALTITUDE_DRIFT_M_PER_SEC = 0.2;
 
 function isGliding(sample: Sample): boolean {
   const receiverSpeedMs = sample.point.speedMs ?? 0;
@@ -27,7 +27,7 @@ function trimLevelWalk(samples: readonly Sample[], descent: IndexRange): IndexRa
     const sample = getSample(samples, index);
     if (isGliding(sample)) break;
     const walk = [getSample(samples, startIndex), sample];
-    if (-getClimbM(walk) <= MAX_ALTITUDE_DRIFT_MS * getDurationSec(walk)) startIndex = index;
+    if (-getClimbM(walk) <= MAX_ALTITUDE_DRIFT_M_PER_SEC * getDurationSec(walk)) startIndex = index;
   }
   return { ...descent, startIndex };
 }
@@ -48,26 +48,28 @@ function findRunOutEndIndex(samples: readonly Sample[], bottomIndex: number): nu
  */
 export function findDescents(samples: readonly Sample[]): IndexRange[] {
   const descents: IndexRange[] = [];
-  let summit = { index: 0, altM: getSample(samples, 0).altM };
-  let bottom: typeof summit | null = null;
-  for (let index = 1; index < samples.length; index += 1) {
-    const { altM, isMoving } = getSample(samples, index);
-    if (bottom === null) {
-      const isWaitingAtSummit = !isMoving && summit.index === index - 1;
-      if (altM >= summit.altM || isWaitingAtSummit) summit = { index, altM };
-      else if (summit.altM - altM > MAX_CLIMB_IN_RUN_M) bottom = { index, altM };
-    } else if (isMoving && altM < bottom.altM) {
-      bottom = { index, altM };
-    } else if (isMoving && altM - bottom.altM > MAX_CLIMB_IN_RUN_M) {
+  let summitIndex = 0;
+  let bottomIndex = 0;
+  // The altitude at the later of the two indexes.
+  let extremeAltM = -Infinity;
+  samples.forEach(({ altM, isMoving }, index) => {
+    if (bottomIndex <= summitIndex) {
+      const isWaitingAtSummit = !isMoving && summitIndex === index - 1;
+      if (altM >= extremeAltM || isWaitingAtSummit) summitIndex = index;
+      else if (extremeAltM - altM > MAX_CLIMB_IN_RUN_M) bottomIndex = index;
+    } else if (isMoving && altM < extremeAltM) {
+      bottomIndex = index;
+    } else if (isMoving && altM - extremeAltM > MAX_CLIMB_IN_RUN_M) {
       descents.push({
-        startIndex: summit.index,
-        endIndex: findRunOutEndIndex(samples, bottom.index),
+        startIndex: summitIndex,
+        endIndex: findRunOutEndIndex(samples, bottomIndex),
       });
-      summit = { index, altM };
-      bottom = null;
+      summitIndex = index;
     }
-  }
-  if (bottom) descents.push({ startIndex: summit.index, endIndex: samples.length - 1 });
+    if (index === summitIndex || index === bottomIndex) extremeAltM = altM;
+  });
+  if (bottomIndex > summitIndex)
+    descents.push({ startIndex: summitIndex, endIndex: samples.length - 1 });
   const [first] = descents;
   if (first && getClimbM(samples.slice(0, first.startIndex + 1)) < MIN_DROP_M) first.startIndex = 0;
   return descents.map((descent) => trimLevelWalk(samples, descent));
@@ -87,10 +89,6 @@ export function isRun(descent: readonly Sample[]): boolean {
   return getDurationSec(drop) >= MIN_RUN_SEC && -getClimbM(drop) >= MIN_RUN_VERTICAL_M;
 }
 
-/** `samples` must hold no descent, so that their altitude range is a climb. */
 export function isLiftRide(samples: readonly Sample[]): boolean {
-  const climbM = getHighestSample(samples).altM - getLowestSample(samples).altM;
-  return (
-    getDurationSec(samples) >= MIN_LIFT_SEC && getClimbM(samples) > 0 && climbM > MAX_CLIMB_IN_RUN_M
-  );
+  return getDurationSec(samples) >= MIN_LIFT_SEC && getClimbM(samples) > MAX_CLIMB_IN_RUN_M;
 }

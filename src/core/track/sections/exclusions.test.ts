@@ -122,6 +122,14 @@ describe('a drive', () => {
     expect(analyzeTrack(buildTrack([catTrack], { noiseSeed: 1 })).exclusions).toEqual([]);
   });
 
+  test('is not a position that moves back and forth', () => {
+    const legs = [0, 180, 0, 180, 0, 180, 0, 180].map((bearingDeg) =>
+      buildDescent({ verticalM: 0, distanceM: 150, durationSec: 25, bearingDeg }),
+    );
+
+    expect(analyzeTrack(buildTrack(legs)).exclusions).toEqual([]);
+  });
+
   test('is not a long, flat, mapped piste', () => {
     const leg = buildDrive({ verticalM: 400 });
     const features = [buildPiste({ coordinates: buildLegCoordinates(leg) })];

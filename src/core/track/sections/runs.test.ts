@@ -94,6 +94,16 @@ describe('laps', () => {
     expect(runs.map(({ lapIndex }) => lapIndex)).toEqual([0, 0, 1]);
   });
 
+  test('a walk whose altitude drifts up and back starts no lap', () => {
+    const walk = { distanceM: 100, durationSec: 100, bearingDeg: 180 };
+    const drift = [
+      buildLiftRide({ ...walk, verticalM: 12 }),
+      buildDescent({ ...walk, verticalM: 8 }),
+    ];
+
+    expect(analyzeLegs(DESCENT, ...drift, DESCENT).lapCount).toBe(1);
+  });
+
   test('a lift ridden during a pause starts a lap', () => {
     expect(analyzeLegs(DESCENT, buildPause(buildLiftRide()), DESCENT).lapCount).toBe(2);
   });
