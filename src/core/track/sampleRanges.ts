@@ -46,13 +46,14 @@ export function findStepRanges(
   samples: readonly Sample[],
   predicate: (sample: Sample) => boolean,
 ): IndexRange[] {
+  const matches = samples.map(predicate);
   const ranges: IndexRange[] = [];
-  let startIndex = 0;
-  for (let index = 1; index <= samples.length; index += 1) {
-    const sample = samples[index];
-    if (sample && predicate(sample)) continue;
-    if (index - 1 > startIndex) ranges.push({ startIndex, endIndex: index - 1 });
-    startIndex = index;
+  let matchIndex = matches.indexOf(true, 1);
+  while (matchIndex !== -1) {
+    const mismatchIndex = matches.indexOf(false, matchIndex);
+    const endIndex = (mismatchIndex === -1 ? samples.length : mismatchIndex) - 1;
+    ranges.push({ startIndex: matchIndex - 1, endIndex });
+    matchIndex = matches.indexOf(true, endIndex + 1);
   }
   return ranges;
 }
@@ -71,12 +72,8 @@ export function partitionSamples(
   let startIndex = 0;
   const appendPart = (endIndex: number, isInRange: boolean): void => {
     if (endIndex <= startIndex) return;
-    parts.push({
-      startIndex,
-      endIndex,
-      samples: samples.slice(startIndex, endIndex + 1),
-      isInRange,
-    });
+    const range = { startIndex, endIndex };
+    parts.push({ ...range, samples: sliceSamples(samples, range), isInRange });
     startIndex = endIndex;
   };
   for (const range of ranges) {

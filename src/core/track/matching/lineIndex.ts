@@ -14,6 +14,7 @@ export interface NearbyLine {
 }
 
 export interface LineIndex {
+  isEmpty: boolean;
   /** Nearest first. */
   findNearbyLines(position: LatLon, radiusM: number): NearbyLine[];
 }
@@ -51,13 +52,14 @@ export function createLineIndex(lines: readonly LineFeature[]): LineIndex {
     return box ? [{ line, box }] : [];
   });
   // Flatbush cannot be empty.
-  if (entries.length === 0) return { findNearbyLines: () => [] };
+  if (entries.length === 0) return { isEmpty: true, findNearbyLines: () => [] };
 
   const tree = new Flatbush(entries.length);
   for (const { box } of entries) tree.add(...box);
   tree.finish();
 
   return {
+    isEmpty: false,
     findNearbyLines(position, radiusM) {
       const { lat, lon } = position;
       const latRadius = radiusM / METERS_PER_DEGREE_LAT;

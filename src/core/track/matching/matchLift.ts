@@ -10,6 +10,7 @@ const MIN_MATCHED_SHARE = 0.5;
 
 /** Returns the nearest lift that most of `samples` follow, or null if there is none. */
 export function matchLift(samples: readonly Sample[], lifts: LineIndex): LiftLabel | null {
+  if (lifts.isEmpty) return null;
   const probes = getSpacedPositions(samples, PROBE_SPACING_M);
   const nearbyLines = probes.flatMap((probe) => lifts.findNearbyLines(probe, MATCH_RADIUS_M));
   const candidates = groups(nearbyLines, ({ line }) => line).filter(

@@ -39,6 +39,7 @@ function groupConsecutiveLabels(labels: readonly PisteLabel[]): PisteLabel[][] {
 
 /** Returns the signposted pistes that a run followed, in order; none if most of it has no match. */
 export function matchPistes(samples: readonly Sample[], pistes: LineIndex): PisteLabel[] {
+  if (pistes.isEmpty) return [];
   const probes = getSpacedPositions(samples, PROBE_SPACING_M);
   const nearestLabels = probes.flatMap((probe) => findNearestPiste(probe, pistes) ?? []);
   const followedLabels = groupConsecutiveLabels(nearestLabels)

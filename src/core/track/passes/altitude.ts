@@ -67,8 +67,8 @@ export function getVerticalM(samples: readonly Sample[]): number {
   let isDropping = false;
   // The lowest altitude while dropping, else the highest.
   let extremeAltM = getSample(samples, 0).altM;
-  for (const { altM, isMoving } of samples) {
-    if (!isMoving) continue;
+  samples.forEach(({ altM, isMoving }) => {
+    if (!isMoving) return;
     const dropM = extremeAltM - altM;
     if (isDropping ? dropM > 0 : dropM >= MIN_DROP_M) {
       verticalM += dropM;
@@ -78,6 +78,6 @@ export function getVerticalM(samples: readonly Sample[]): number {
       isDropping = false;
       extremeAltM = altM;
     }
-  }
+  });
   return verticalM;
 }

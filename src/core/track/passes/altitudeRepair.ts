@@ -49,21 +49,20 @@ function findOffsetStartIndex(samples: readonly Sample[], endIndex: number): num
  * previous one, or that are briefly offset.
  */
 export function repairAltitudes(samples: readonly Sample[], fallbackAltM: number): void {
-  let valid: Sample | undefined;
   let validIndex = -1;
-  for (let index = 0; index < samples.length; index += 1) {
-    const sample = samples[index];
-    if (!sample?.altM) continue;
-    valid ??= sample;
-    const changeM = Math.abs(sample.altM - valid.altM);
+  let validAltM: number | undefined;
+  samples.forEach((sample, index) => {
+    const { altM } = sample;
+    if (!altM) return;
+    const changeM = Math.abs(altM - (validAltM ?? altM));
     if (changeM >= MIN_OFFSET_M) {
-      const distanceM = sample.pathM - valid.pathM;
-      if (changeM > MAX_ALTITUDE_ERROR_M + MAX_TERRAIN_GRADIENT * distanceM) continue;
+      const distanceM = sample.pathM - getSample(samples, validIndex).pathM;
+      if (changeM > MAX_ALTITUDE_ERROR_M + MAX_TERRAIN_GRADIENT * distanceM) return;
       if (validIndex === index - 1) validIndex = findOffsetStartIndex(samples, index) - 1;
     }
     if (validIndex < index - 1) interpolateAltitudes(samples, validIndex, index, fallbackAltM);
-    valid = sample;
     validIndex = index;
-  }
+    validAltM = altM;
+  });
   interpolateAltitudes(samples, validIndex, samples.length, fallbackAltM);
 }

@@ -12,12 +12,13 @@ export const MAX_SPEED_MS = 150 / KMH_PER_MS;
 export const TRUSTED_SAMPLE_COUNT = 30;
 const MIN_REPLACEMENT_COUNT = 5;
 
-/** Up to this distance the small-angle form of the haversine differs by less than 0.1 mm. */
-const MAX_SMALL_ANGLE_M = 1000;
+/** Up to this distance the small-angle form of the haversine differs by about 1 mm at most. */
+const MAX_SMALL_ANGLE_M = 100;
 
 export function getStepDistanceM(from: LatLon, to: LatLon): number {
-  const northDeg = to.lat - from.lat;
-  const eastDeg = (to.lon - from.lon) * Math.cos((from.lat + northDeg / 2) * RADIANS_PER_DEGREE);
+  const { lat } = from;
+  const northDeg = to.lat - lat;
+  const eastDeg = (to.lon - from.lon) * Math.cos(lat * RADIANS_PER_DEGREE);
   const distanceM = METERS_PER_DEGREE_LAT * Math.sqrt(northDeg * northDeg + eastDeg * eastDeg);
   return distanceM <= MAX_SMALL_ANGLE_M ? distanceM : getDistanceM(from, to);
 }
@@ -32,29 +33,44 @@ function isReturnFromOutlier(samples: readonly Sample[], point: TrackPoint): boo
   return getStepDistanceM(beforeLast.point, point) < last.stepM / 2;
 }
 
-/** Keeps the first point, and each one that is reachable from the last kept. A jump can be vertical. */
+/** Returns null if `point` is a jump from `previous`. A jump can be vertical. */
+function createNextSample(previous: Sample, point: TrackPoint): Sample | null {
+  const { t } = point;
+  const altM = point.altM || 0;
+  const previousAltM = previous.altM;
+  const stepM = getStepDistanceM(previous.point, point);
+  const stepSec = (t - previous.t) / MS_PER_SECOND;
+  const climbM = altM && previousAltM ? altM - previousAltM : 0;
+  const reachM = MAX_SPEED_MS * stepSec;
+  const isReachable = stepM * stepM + climbM * climbM <= reachM * reachM;
+  if (!isReachable) return null;
+  const pathM = previous.pathM + stepM;
+  const longStepCount = previous.longStepCount + (stepSec > LONG_STEP_SEC ? 1 : 0);
+  return { t, point, stepM, stepSec, pathM, longStepCount, isMoving: false, altM };
+}
+
+function createFirstSample(point: TrackPoint): Sample {
+  const altM = point.altM || 0;
+  return {
+    t: point.t,
+    point,
+    stepM: 0,
+    stepSec: 0,
+    pathM: 0,
+    longStepCount: 0,
+    isMoving: false,
+    altM,
+  };
+}
+
+/** Keeps the first point, and each one that is reachable from the last kept. */
 function keepReachablePoints(points: readonly TrackPoint[]): Sample[] {
   const samples: Sample[] = [];
   const appendIfReachable = (point: TrackPoint): void => {
-    const { t, altM } = point;
-    const last = samples[samples.length - 1] ?? { t, point, pathM: 0, longStepCount: 0, altM };
-    const stepM = getStepDistanceM(last.point, point);
-    const stepSec = (t - last.t) / MS_PER_SECOND;
-    const climbM = altM && last.altM ? altM - last.altM : 0;
-    const reachM = MAX_SPEED_MS * stepSec;
-    if (stepM * stepM + climbM * climbM <= reachM * reachM) {
-      const pathM = last.pathM + stepM;
-      const longStepCount = last.longStepCount + (stepSec > LONG_STEP_SEC ? 1 : 0);
-      samples.push({
-        t,
-        point,
-        stepM,
-        stepSec,
-        pathM,
-        longStepCount,
-        isMoving: false,
-        altM: altM || 0,
-      });
+    const last = samples[samples.length - 1];
+    const sample = last ? createNextSample(last, point) : createFirstSample(point);
+    if (sample) {
+      samples.push(sample);
     } else if (isReturnFromOutlier(samples, point)) {
       samples.pop();
       appendIfReachable(point);

@@ -20,7 +20,7 @@ const MAX_STOP_SEC = 60;
 const MAX_JITTER_SPEED_MS = 1.5;
 
 const DWELL_SEC = 20;
-const DWELL_STRIDE_MS = 10 * MS_PER_SECOND;
+const DWELL_PERIOD_MS = (DWELL_SEC / 2) * MS_PER_SECOND;
 const DWELL_RADIUS_M = DWELL_SEC * MIN_MOVING_SPEED_MS;
 
 const MIN_DRIFT_RADIUS_M = 30;
@@ -28,16 +28,18 @@ const MIN_DRIFT_RADIUS_M = 30;
 const DRIFT_RADIUS_PER_ACCURACY = 4;
 const CONFIRMING_SPEED_MS = 1;
 
+function isReceiverStill(sample: Sample | undefined): boolean {
+  const speedMs = sample?.point.speedMs ?? null;
+  return speedMs !== null && speedMs < MIN_MOVING_SPEED_MS && speedMs >= 0;
+}
+
 function markMovingSteps(samples: readonly Sample[]): void {
-  let wasReceiverStill = false;
-  for (const sample of samples) {
-    const { speedMs } = sample.point;
-    const isReceiverStill = speedMs !== null && speedMs < MIN_MOVING_SPEED_MS && speedMs >= 0;
-    const minSpeedMs =
-      isReceiverStill && wasReceiverStill ? MAX_JITTER_SPEED_MS : MIN_MOVING_SPEED_MS;
-    sample.isMoving = sample.stepM / sample.stepSec >= minSpeedMs;
-    wasReceiverStill = isReceiverStill;
-  }
+  samples.forEach((sample, index) => {
+    const speedMs = sample.stepM / sample.stepSec;
+    if (speedMs >= MAX_JITTER_SPEED_MS) sample.isMoving = true;
+    else if (speedMs >= MIN_MOVING_SPEED_MS)
+      sample.isMoving = !(isReceiverStill(sample) && isReceiverStill(samples[index - 1]));
+  });
 }
 
 function markStill(samples: readonly Sample[], { startIndex, endIndex }: IndexRange): void {
@@ -46,34 +48,35 @@ function markStill(samples: readonly Sample[], { startIndex, endIndex }: IndexRa
   }
 }
 
-/** The middle sample tells a stop from a turn back to the same position. */
-function isDwell(samples: readonly Sample[], { startIndex, endIndex }: IndexRange): boolean {
-  const { point } = getSample(samples, startIndex);
-  const middleIndex = Math.floor((startIndex + endIndex) / 2);
-  return (
-    getStepDistanceM(point, getSample(samples, endIndex).point) < DWELL_RADIUS_M &&
-    getStepDistanceM(point, getSample(samples, middleIndex).point) < DWELL_RADIUS_M
-  );
+/** Periods are aligned to the clock, so that the result does not depend on where the samples start. */
+function findPeriodStartIndexes(samples: readonly Sample[]): number[] {
+  const indexes: number[] = [];
+  let nextT = -Infinity;
+  samples.forEach(({ t }, index) => {
+    if (t < nextT) return;
+    indexes.push(index);
+    nextT = t - (t % DWELL_PERIOD_MS) + DWELL_PERIOD_MS;
+  });
+  return indexes;
 }
 
-function advanceToTime(samples: readonly Sample[], startIndex: number, t: number): number {
-  let index = startIndex;
-  while ((samples[index]?.t ?? t) < t) index += 1;
-  return index;
+function isNear(samples: readonly Sample[], fromIndex: number, toIndex: number): boolean {
+  const { point } = getSample(samples, fromIndex);
+  return getStepDistanceM(point, getSample(samples, toIndex).point) < DWELL_RADIUS_M;
 }
 
-/** Jitter makes single steps fast, so the 1 km/h limit also applies to the net move in `DWELL_SEC`. */
+/**
+ * Jitter makes single steps fast, so the 1 km/h limit also applies to the net move in two periods.
+ * The sample between them tells a stop from a turn back to the same position.
+ */
 function markDwells(samples: readonly Sample[]): void {
-  let startIndex = 0;
-  let endIndex = 0;
-  while (startIndex < samples.length) {
-    const { t } = getSample(samples, startIndex);
-    endIndex = advanceToTime(samples, endIndex, t + DWELL_SEC * MS_PER_SECOND);
-    const range = { startIndex, endIndex };
-    if (endIndex < samples.length && isDwell(samples, range)) markStill(samples, range);
-    // Aligned to the clock, so that the result does not depend on where the samples start.
-    startIndex = advanceToTime(samples, startIndex, t - (t % DWELL_STRIDE_MS) + DWELL_STRIDE_MS);
-  }
+  findPeriodStartIndexes(samples).forEach((startIndex, periodIndex, indexes) => {
+    const middleIndex = indexes[periodIndex + 1];
+    const endIndex = indexes[periodIndex + 2];
+    if (middleIndex === undefined || endIndex === undefined) return;
+    if (isNear(samples, startIndex, endIndex) && isNear(samples, startIndex, middleIndex))
+      markStill(samples, { startIndex, endIndex });
+  });
 }
 
 /** Drift stays within the position error, and the receiver's speed confirms at most half of it. */

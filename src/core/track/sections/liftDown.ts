@@ -98,6 +98,7 @@ function findRides(descent: readonly Sample[], lift: LineFeature): IndexRange[] 
 
 /** Finds the parts of a descent that match both a mapped lift's line and a cable's motion. */
 export function findLiftDownRides(descent: readonly Sample[], lifts: LineIndex): IndexRange[] {
+  if (lifts.isEmpty) return [];
   const nearbyLifts = getSpacedPositions(descent, PROBE_SPACING_M)
     .flatMap((probe) => lifts.findNearbyLines(probe, MATCH_RADIUS_M))
     .map(({ line }) => line);

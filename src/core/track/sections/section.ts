@@ -30,15 +30,14 @@ export function isExclusionReason(kind: SectionKind): kind is Exclusion['reason'
 export function createSection(kind: SectionKind, samples: Sample[]): Section {
   let distanceM = 0;
   let movingSec = 0;
-  for (let index = 1; index < samples.length; index += 1) {
-    const sample = samples[index];
-    if (sample?.isMoving) {
+  samples.slice(1).forEach((sample) => {
+    if (sample.isMoving) {
       distanceM += sample.stepM;
       if (sample.stepSec <= LONG_GAP_SEC) movingSec += sample.stepSec;
-    } else if (sample && kind === 'run' && sample.stepSec >= MIN_STOP_AND_GO_SEC) {
+    } else if (kind === 'run' && sample.stepSec >= MIN_STOP_AND_GO_SEC) {
       distanceM += sample.stepM;
     }
-  }
+  });
   const isSkiing = kind === 'run' || kind === 'traverse';
   return {
     kind,
