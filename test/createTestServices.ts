@@ -43,3 +43,14 @@ export function createTestServices(server: FakeServer) {
 }
 
 export type TestServices = ReturnType<typeof createTestServices>;
+
+/** Every row, key-value entry and file path of the phone, as JSON. */
+export async function serializeStorage({ database, fileStore, keyValueStore }: TestServices) {
+  const tables = await database.queryRows<{ name: string }>(
+    "SELECT name FROM sqlite_master WHERE type = 'table'",
+  );
+  const rows = await Promise.all(
+    tables.map(({ name }) => database.queryRows(`SELECT * FROM ${name}`)),
+  );
+  return JSON.stringify([rows, [...keyValueStore.items], [...fileStore.files.keys()]]);
+}

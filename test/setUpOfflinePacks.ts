@@ -9,7 +9,6 @@ import { createTestServices } from './createTestServices';
 import { buildArea, buildMapLayers } from './factories/areas';
 import { buildLift, buildPiste } from './factories/mapFeatures';
 import { FakeTileHost, TILE_HOST_URL } from './fakes/fakeTileHost';
-import { MemoryFileStore } from './fakes/memoryFileStore';
 import { addAreaRoutes } from './server/areaRoutes';
 import { InMemoryServer } from './server/inMemoryServer';
 
@@ -40,12 +39,12 @@ export async function setUpOfflinePacks(layerOverrides: Partial<MapLayers> = {})
     handleRequest: (request) =>
       (request.url.startsWith(TILE_HOST_URL) ? tileHost : server).handleRequest(request),
   });
-  const fileStore = new MemoryFileStore();
+  const { fileStore } = services;
   const entitlement = { isPro: true };
 
   async function launchApp({ id, token } = user) {
     const context = await createTestAccountContext(services, { userId: id, token });
-    const packContext = { ...context, areaCatalog: createAreaCatalog(context), fileStore };
+    const packContext = { ...context, areaCatalog: createAreaCatalog(context) };
     const store = await loadOfflinePacksStore(packContext, () => entitlement.isPro);
     await jest.runAllTimersAsync();
     return { context, store };

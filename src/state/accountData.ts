@@ -33,11 +33,10 @@ export async function loadAccountData(
   context: AccountContext,
   signInProfile?: Profile,
 ): Promise<AccountData> {
-  const { billing, fileStore } = context.services;
   const areaCatalog = createAreaCatalog(context);
   const engine = await loadSyncEngine(context, areaCatalog);
   const events = createEventClient(context);
-  const entitlementStore = await loadEntitlementStore(context, billing);
+  const entitlementStore = await loadEntitlementStore(context);
   events.subscribeToTopic(
     'entitlement',
     () => void entitlementStore.getState().refreshEntitlement(),
@@ -52,7 +51,7 @@ export async function loadAccountData(
     daysStore: await loadDaysStore(context, engine, areaCatalog),
     forecastCache: createForecastCache(context),
     offlinePacksStore: await loadOfflinePacksStore(
-      { ...context, areaCatalog, fileStore },
+      { ...context, areaCatalog },
       () => entitlementStore.getState().isPro,
     ),
     plannedRoutesStore: await loadPlannedRoutesStore(context, engine),

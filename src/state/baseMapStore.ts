@@ -1,16 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { MapLayers } from '@core/area/mapLayers';
-import { isRequestError } from '@core/errors/requestErrors';
+import { logUnexpectedError } from '@core/errors/logUnexpectedError';
 import { MS_PER_DAY } from '@core/time/constants';
 import type { AccountContext } from '@data/accountContext';
 import type { AreaCatalog } from '@data/areas/areaCatalog';
+import { createDeviceEntry } from '@data/keyValueEntry';
 import type { Services } from '@services/services';
 
 import { subscribeToResume } from './subscribeToResume';
-
-const SATELLITE_KEY = 'prefersSatellite';
-const CACHE_CLEARED_AT_KEY = 'tileCacheClearedAt';
 
 interface BaseMapState {
   /** Null until the server has answered once on this device. */
@@ -27,10 +25,11 @@ async function clearExpiredTileCache(
   { clearTileCache, clock, keyValueStore }: Services,
   maxAgeDays: number,
 ): Promise<void> {
-  const clearedAt = Number(await keyValueStore.getItem(CACHE_CLEARED_AT_KEY));
+  const clearedAtEntry = createDeviceEntry<number>(keyValueStore, 'tileCacheClearedAt');
+  const clearedAt = (await clearedAtEntry.readValue()) ?? 0;
   if (Math.abs(clock.getTime() - clearedAt) >= maxAgeDays * MS_PER_DAY) {
     await clearTileCache();
-    await keyValueStore.setItem(CACHE_CLEARED_AT_KEY, String(clock.getTime()));
+    await clearedAtEntry.writeValue(clock.getTime());
   }
 }
 
@@ -39,30 +38,25 @@ export async function loadBaseMapStore(
   areaCatalog: AreaCatalog,
 ): Promise<BaseMapStore> {
   const { keyValueStore } = context.services;
-  const storedPreference = await keyValueStore.getItem(SATELLITE_KEY);
+  const preferenceEntry = createDeviceEntry<boolean>(keyValueStore, 'prefersSatellite');
+  const storedPreference = await preferenceEntry.readValue();
   const store = createStore<BaseMapState>((setState) => ({
     layers: null,
-    prefersSatellite: storedPreference === 'true',
+    prefersSatellite: storedPreference ?? false,
     async setPrefersSatellite(prefersSatellite) {
       setState({ prefersSatellite });
-      await keyValueStore.setItem(SATELLITE_KEY, String(prefersSatellite));
+      await preferenceEntry.writeValue(prefersSatellite);
     },
   }));
 
   async function refreshLayers(): Promise<void> {
-    try {
-      const cachedLayers = await areaCatalog.getMapLayers();
-      store.setState({ layers: cachedLayers });
-      await clearExpiredTileCache(context.services, cachedLayers.tileCacheMaxAgeDays);
-      store.setState({ layers: await areaCatalog.refreshMapLayers() });
-    } catch (error) {
-      if (!isRequestError(error)) {
-        throw error;
-      }
-    }
+    const cachedLayers = await areaCatalog.getMapLayers();
+    store.setState({ layers: cachedLayers });
+    await clearExpiredTileCache(context.services, cachedLayers.tileCacheMaxAgeDays);
+    store.setState({ layers: await areaCatalog.refreshMapLayers() });
   }
 
-  subscribeToResume(context, () => void refreshLayers());
-  void refreshLayers();
+  subscribeToResume(context, () => void refreshLayers().catch(logUnexpectedError));
+  refreshLayers().catch(logUnexpectedError);
   return store;
 }

@@ -1,4 +1,5 @@
 import { NO_EDITS } from '@core/track/edits';
+import { simulateFullDisk } from '@test/recordingFixture';
 import {
   buildDayPoints,
   createSyncFixture,
@@ -28,6 +29,15 @@ describe('logbook', () => {
     const relaunched = await launchDevice({ services: second.services, isOnline: false });
 
     expect(await relaunched.daysStore.getState().loadPoints(dayId)).toEqual(POINTS);
+  });
+
+  test('opens a downloaded track that a full disk cannot store', async () => {
+    const { launchDevice } = createSyncFixture();
+    const dayId = await (await launchDevice()).recordDay();
+    const second = await launchDevice();
+    await simulateFullDisk(second.services, 'INSERT ON day_tracks');
+
+    expect(await second.daysStore.getState().loadPoints(dayId)).toEqual(POINTS);
   });
 
   test('restores the analysis when edits are removed', async () => {

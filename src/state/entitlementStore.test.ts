@@ -3,7 +3,6 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 import { MS_PER_DAY } from '@core/time/constants';
 import { createTestAccountContext } from '@test/createTestAccountContext';
 import { createTestServices } from '@test/createTestServices';
-import { createFakeBilling } from '@test/fakes/fakeBilling';
 import { addBillingRoutes } from '@test/server/billingRoutes';
 import { InMemoryServer } from '@test/server/inMemoryServer';
 
@@ -16,14 +15,14 @@ async function setUpPhone({ isSubscribed = false } = {}) {
   const subscriptions = addBillingRoutes(server);
   const user = server.addUser();
   const services = createTestServices(server);
-  const billing = createFakeBilling(services);
+  const { billing } = services;
   if (isSubscribed) {
     subscriptions.grantPro(user.id);
   }
 
   async function launchApp({ id, token } = user) {
     const context = await createTestAccountContext(services, { userId: id, token });
-    const store = await loadEntitlementStore(context, billing);
+    const store = await loadEntitlementStore(context);
     await flushPromises();
     return store;
   }

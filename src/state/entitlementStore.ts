@@ -5,8 +5,8 @@ import type { Entitlement, Plan, PlanId } from '@core/entitlement/types';
 import { ApiError, isRequestError } from '@core/errors/requestErrors';
 import type { AccountContext } from '@data/accountContext';
 import { createBillingBackend } from '@data/entitlement/billingBackend';
-import { cacheEntitlement, readCachedEntitlement } from '@data/entitlement/entitlementCache';
-import type { BillingFactory, PurchaseOutcome, RestoreOutcome } from '@services/billing';
+import { createUserEntry } from '@data/keyValueEntry';
+import type { PurchaseOutcome, RestoreOutcome } from '@services/billing';
 
 import { subscribeToResume } from './subscribeToResume';
 
@@ -47,24 +47,22 @@ function classifyVerificationError(error: unknown): PaywallOutcome {
 }
 
 /** Resolves with the cached entitlement, and refreshes it in the background. */
-export async function loadEntitlementStore(
-  context: AccountContext,
-  createBilling: BillingFactory,
-): Promise<EntitlementStore> {
+export async function loadEntitlementStore(context: AccountContext): Promise<EntitlementStore> {
   const { api, serverClock, services, signal, userId } = context;
-  const cachedEntitlement = await readCachedEntitlement(services.keyValueStore, userId);
+  const cacheEntry = createUserEntry<Entitlement>(context, 'entitlement');
+  const cachedEntitlement = await cacheEntry.readValue();
   let verificationCount = 0;
   const backend = createBillingBackend(api, (entitlement) => {
     verificationCount += 1;
     applyEntitlement(entitlement);
   });
-  const billing = createBilling({ userId, backend, signal });
+  const billing = services.billing({ userId, backend, signal });
 
   function applyEntitlement(entitlement: Entitlement): void {
     if (!signal.aborted) {
       store.setState({ entitlement, isPro: entitlement.pro });
       // A full disk must not fail a purchase.
-      cacheEntitlement(services.keyValueStore, entitlement).catch(console.error);
+      cacheEntry.writeValue(entitlement).catch(console.error);
     }
   }
 

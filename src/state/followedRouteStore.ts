@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { NamedRoute } from '@core/plannedRoute/types';
 import type { AccountContext } from '@data/accountContext';
+import { createUserEntry } from '@data/keyValueEntry';
 
 import type { AccountData } from './accountData';
 
@@ -17,12 +18,11 @@ interface FollowedRouteState {
 export type FollowedRouteStore = StoreApi<FollowedRouteState>;
 
 export async function loadFollowedRouteStore(
-  { services: { keyValueStore }, userId }: AccountContext,
+  context: AccountContext,
   { plannedRoutesStore }: AccountData,
 ): Promise<FollowedRouteStore> {
-  const storageKey = `followedRoute:${userId}`;
-  const storedJson = await keyValueStore.getItem(storageKey);
-  let selection: StoredSelection = storedJson === null ? { route: null } : JSON.parse(storedJson);
+  const selectionEntry = createUserEntry<StoredSelection>(context, 'followedRoute');
+  let selection = (await selectionEntry.readValue()) ?? { route: null };
 
   function resolveRoute(stored: StoredSelection): NamedRoute | null {
     if ('route' in stored) {
@@ -38,7 +38,7 @@ export async function loadFollowedRouteStore(
     async setFollowedRoute(route) {
       selection = route?.id ? { savedRouteId: route.id } : { route };
       setState({ route: resolveRoute(selection) });
-      await keyValueStore.setItem(storageKey, JSON.stringify(selection));
+      await selectionEntry.writeValue(selection);
     },
   }));
 

@@ -7,7 +7,7 @@ import { addFriend, addInvitation, omitFriend, omitInvitation } from '@core/frie
 import type { FriendsSnapshot, Invitation, Skier } from '@core/friends/types';
 import type { AccountContext } from '@data/accountContext';
 import { createFriendApi } from '@data/friends/friendApi';
-import { cacheFriends, readCachedFriends } from '@data/friends/friendsCache';
+import { createUserEntry } from '@data/keyValueEntry';
 import { createProfileSync } from '@data/profile/profileSync';
 
 import type { AccountData } from './accountData';
@@ -41,17 +41,16 @@ export async function loadFriendsStore(
   { events, profileStore }: AccountData,
 ): Promise<FriendsStore> {
   const friendApi = createFriendApi(context);
-  const cachedSnapshot = await readCachedFriends(context);
+  const cacheEntry = createUserEntry<FriendsSnapshot>(context, 'friends');
+  const cachedSnapshot = await cacheEntry.readValue();
   const refreshMutex = new Mutex();
   let isRefreshRequested = false;
   let mutationCount = 0;
 
   function saveSnapshot(snapshot: FriendsSnapshot): void {
-    if (!context.signal.aborted) {
-      store.setState({ snapshot });
-      // A full disk must not fail an action that the server has completed.
-      cacheFriends(context, snapshot).catch(console.error);
-    }
+    store.setState({ snapshot });
+    // A full disk must not fail an action that the server has completed.
+    cacheEntry.writeValue(snapshot).catch(console.error);
   }
 
   function updateSnapshot(update: (snapshot: FriendsSnapshot) => FriendsSnapshot): void {

@@ -1,5 +1,5 @@
 import { MS_PER_DAY } from '@core/time/constants';
-import { deleteUserPacks } from '@data/offlinePacks/packRepository';
+import { deleteLocalUserData } from '@data/sync/deleteLocalUserData';
 import { buildPiste } from '@test/factories/mapFeatures';
 import { PACK_AREA, PACK_FEATURES, setUpOfflinePacks } from '@test/setUpOfflinePacks';
 
@@ -149,7 +149,7 @@ test('account deletion during an update leaves no pack and no files', async () =
   await phone.startDownload();
 
   phone.signOut();
-  await deleteUserPacks({ ...phone.services, fileStore: phone.fileStore }, phone.user.id);
+  await deleteLocalUserData(phone.services, phone.user.id);
   await jest.runAllTimersAsync();
   expect(phone.fileStore.files.size).toBe(0);
 

@@ -38,7 +38,7 @@ export async function loadOfflinePacksStore(
   context: PackContext,
   isPro: () => boolean,
 ): Promise<OfflinePacksStore> {
-  const { fileStore, userId } = context;
+  const { services, userId } = context;
   const repository = await loadPackRepository(context, publishPacks);
   const queue = createDownloadQueue(context, repository, {
     onActiveAreaChange: publishPacks,
@@ -50,7 +50,7 @@ export async function loadOfflinePacksStore(
       .getRecords()
       .map((record) =>
         describePack(record, queue.getActiveAreaId(), (content) =>
-          getMapSource(fileStore, userId, content),
+          getMapSource(services.fileStore, userId, content),
         ),
       );
     store.setState({ packs, totalSizeBytes: sum(packs, ({ installed }) => installed?.sizeBytes) });

@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createDeviceEntry } from '@data/keyValueEntry';
 import type { Services } from '@services/services';
-
-const STORAGE_KEY = 'pendingInvitationCode';
 
 /** An invitation link that the user has not answered. It outlasts sign-in and restarts. */
 interface PendingInvitationState {
@@ -18,17 +17,18 @@ export type PendingInvitationStore = StoreApi<PendingInvitationState>;
 export async function loadPendingInvitationStore({
   keyValueStore,
 }: Services): Promise<PendingInvitationStore> {
-  const storedCode = await keyValueStore.getItem(STORAGE_KEY);
+  const codeEntry = createDeviceEntry<string>(keyValueStore, 'pendingInvitationCode');
+  const storedCode = await codeEntry.readValue();
   return createStore<PendingInvitationState>((setState) => ({
     code: storedCode,
     saveCode(code) {
       setState({ code });
-      return keyValueStore.setItem(STORAGE_KEY, code);
+      return codeEntry.writeValue(code);
     },
     postponeCode: () => setState({ code: null }),
     deleteCode() {
       setState({ code: null });
-      return keyValueStore.removeItem(STORAGE_KEY);
+      return codeEntry.deleteValue();
     },
   }));
 }

@@ -6,6 +6,7 @@ import type { RouteOptions } from '@core/plannedRoute/search';
 import { isRouteTooLarge, MAX_ROUTE_CONTENT_BYTES } from '@core/plannedRoute/sizeLimit';
 import type { PlannedRoute } from '@core/plannedRoute/types';
 import type { AccountContext } from '@data/accountContext';
+import { createUserEntry } from '@data/keyValueEntry';
 import {
   listPlannedRoutes,
   readPlannedRoute,
@@ -43,17 +44,17 @@ export async function loadPlannedRoutesStore(
   engine: SyncEngine,
 ): Promise<PlannedRoutesStore> {
   const { serverClock, services } = context;
-  const optionsKey = `routeOptions:${context.userId}`;
-  const optionsJson = await services.keyValueStore.getItem(optionsKey);
+  const optionsEntry = createUserEntry<RouteOptions>(context, 'routeOptions');
+  const storedOptions = await optionsEntry.readValue();
 
   const store = createStore<PlannedRoutesState>((setState, getState) => ({
     routes: [],
-    routeOptions: optionsJson === null ? DEFAULT_ROUTE_OPTIONS : JSON.parse(optionsJson),
+    routeOptions: storedOptions ?? DEFAULT_ROUTE_OPTIONS,
 
     async updateRouteOptions(changes) {
       const routeOptions = { ...getState().routeOptions, ...changes };
       setState({ routeOptions });
-      await services.keyValueStore.setItem(optionsKey, JSON.stringify(routeOptions));
+      await optionsEntry.writeValue(routeOptions);
     },
 
     async saveRoute(route) {

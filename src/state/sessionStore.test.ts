@@ -26,6 +26,17 @@ test('an unreadable token does not expire the session', async () => {
   expect(appState.sessionStore.getState().isExpired).toBe(false);
 });
 
+test('a 401 from a captive portal does not expire the session', async () => {
+  const phone = createTestPhone();
+  await launchSignedIn(phone);
+  phone.server.failures.add('captivePortal');
+
+  const { appState, account } = await launchSignedIn(phone);
+  await account.syncStore.getState().syncNow();
+
+  expect(appState.sessionStore.getState().isExpired).toBe(false);
+});
+
 test('a 401 expires the session and keeps the account loaded', async () => {
   const phone = createTestPhone();
   const { appState, account } = await launchSignedIn(phone);
@@ -72,6 +83,7 @@ test('sign-out removes the token from the device', async () => {
 test("a user's offline change is not uploaded to the next user's account", async () => {
   const phone = createTestPhone();
   const nextUser = phone.server.addUser();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const { appState, account } = await launchSignedIn(phone);
   phone.services.network.setOnline(false);
   await account.profileStore.getState().updateProfile({ weightKg: 72 });

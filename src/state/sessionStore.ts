@@ -5,14 +5,13 @@ import type { Profile } from '@core/profile/types';
 import { createAccountContext, type AccountContext } from '@data/accountContext';
 import { createApiClient, unwrapResponse } from '@data/api/client';
 import { loadServerClock } from '@data/api/serverClock';
+import { deleteLocalAccount, resumeAccountDeletion } from '@data/auth/accountDeletion';
 import { clearSession, readSessionUserId, storeSession } from '@data/auth/sessionStorage';
 import {
   createSignInUrl,
   exchangeAuthorizationCode,
   type AuthorizationResponse,
 } from '@data/auth/signInFlow';
-import { deleteUserPacks } from '@data/offlinePacks/packRepository';
-import { deleteLocalUserData } from '@data/sync/deleteLocalUserData';
 import type { Services } from '@services/services';
 
 import { loadAccount, type Account } from './account';
@@ -94,7 +93,9 @@ export async function loadSessionStore(
       }),
 
     async signOut() {
-      const token = (await current?.context.getToken()) ?? null;
+      // Neither a full disk nor an unreadable token may prevent the sign-out.
+      await getState().account?.recordingStore.getState().pauseRecording().catch(console.error);
+      const token = (await current?.context.getToken().catch(console.error)) ?? null;
       await clearSession(services);
       closeAccount();
       const api = createApiClient(services, serverClock, { getToken: async () => token });
@@ -107,13 +108,12 @@ export async function loadSessionStore(
         const { api, userId } = current.context;
         await unwrapResponse(api.DELETE('/me'));
         closeAccount();
-        await deleteUserPacks(services, userId);
-        await deleteLocalUserData(services, userId);
-        await clearSession(services);
+        await deleteLocalAccount(services, userId);
       }
     },
   }));
 
+  await resumeAccountDeletion(services);
   const storedUserId = await readSessionUserId(services);
   if (storedUserId !== null) {
     await openAccount(storedUserId);

@@ -3,10 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { detectLanguage } from '@core/profile/language';
 import type { Language } from '@core/profile/types';
+import { createDeviceEntry } from '@data/keyValueEntry';
 import { createI18n } from '@i18n/createI18n';
 import type { Services } from '@services/services';
-
-const LANGUAGE_KEY = 'language';
 
 /** Settings of the device, which apply before sign-in too. */
 interface SettingsState {
@@ -24,7 +23,8 @@ export async function loadSettingsStore({
   device,
   keyValueStore,
 }: Services): Promise<SettingsStore> {
-  const storedLanguage = await keyValueStore.getItem(LANGUAGE_KEY);
+  const languageEntry = createDeviceEntry<Language>(keyValueStore, 'language');
+  const storedLanguage = await languageEntry.readValue();
   const initialLanguage = detectLanguage(
     storedLanguage ? [storedLanguage] : device.getLanguageTags(),
   );
@@ -41,7 +41,8 @@ export async function loadSettingsStore({
     async setLanguage(language) {
       set({ language });
       await i18n.changeLanguage(language);
-      await keyValueStore.setItem(LANGUAGE_KEY, language);
+      // A full disk must not fail the launch, which applies the profile's language each time.
+      await languageEntry.writeValue(language).catch(console.error);
     },
   }));
 }

@@ -1,6 +1,6 @@
+import { createDeviceEntry } from '@data/keyValueEntry';
 import type { Services } from '@services/services';
 
-const STORAGE_KEY = 'serverClockOffsetMs';
 /** Smaller changes are network latency, not clock error. */
 const MIN_CORRECTION_MS = 2000;
 
@@ -14,7 +14,8 @@ export async function loadServerClock({
   clock,
   keyValueStore,
 }: Pick<Services, 'clock' | 'keyValueStore'>): Promise<ServerClock> {
-  let offsetMs = Number(await keyValueStore.getItem(STORAGE_KEY));
+  const offsetEntry = createDeviceEntry<number>(keyValueStore, 'serverClockOffsetMs');
+  let offsetMs = (await offsetEntry.readValue()) ?? 0;
 
   return {
     getTime: () => clock.getTime() + offsetMs,
@@ -23,7 +24,7 @@ export async function loadServerClock({
       if (Math.abs(measuredOffsetMs - offsetMs) >= MIN_CORRECTION_MS) {
         offsetMs = measuredOffsetMs;
         // A full disk must not fail the request: an upload is what frees the user to delete data.
-        keyValueStore.setItem(STORAGE_KEY, String(offsetMs)).catch(console.error);
+        offsetEntry.writeValue(offsetMs).catch(console.error);
       }
     },
   };

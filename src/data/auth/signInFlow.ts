@@ -1,6 +1,7 @@
 import { base64urlnopad } from '@scure/base';
 
 import type { Language, Profile } from '@core/profile/types';
+import { createDeviceEntry } from '@data/keyValueEntry';
 import type { Services } from '@services/services';
 
 import { unwrapResponse, type ApiClient } from '../api/client';
@@ -29,7 +30,7 @@ export async function createSignInUrl(
     codeVerifier: base64urlnopad.encode(crypto.getRandomBytes(32)),
   };
   // Persisted, because the system can kill the app while the browser is in front.
-  await keyValueStore.setItem(STORAGE_KEY, JSON.stringify(pendingSignIn));
+  await createDeviceEntry<PendingSignIn>(keyValueStore, STORAGE_KEY).writeValue(pendingSignIn);
   const parameters = new URLSearchParams({
     response_type: 'code',
     client_id: CLIENT_ID,
@@ -48,9 +49,8 @@ export async function exchangeAuthorizationCode(
   api: ApiClient,
   { code, state }: AuthorizationResponse,
 ): Promise<{ token: string; profile: Profile } | null> {
-  const pendingSignIn: PendingSignIn | null = JSON.parse(
-    (await keyValueStore.getItem(STORAGE_KEY)) ?? 'null',
-  );
+  const signInEntry = createDeviceEntry<PendingSignIn>(keyValueStore, STORAGE_KEY);
+  const pendingSignIn = await signInEntry.readValue();
   if (code === null || pendingSignIn?.state !== state) {
     return null;
   }
@@ -60,6 +60,6 @@ export async function exchangeAuthorizationCode(
     redirectUri: authBrowser.redirectUri,
   };
   const session = await unwrapResponse(api.POST('/auth/session', { body }));
-  await keyValueStore.removeItem(STORAGE_KEY);
+  await signInEntry.deleteValue();
   return session;
 }

@@ -1,3 +1,4 @@
+import { getErrorCause } from '@core/errors/errorCause';
 import type { TrackPoint } from '@core/track/types';
 import { decodeTrack } from '@core/trackFile/trackCodec';
 import type { AccountContext } from '@data/accountContext';
@@ -39,6 +40,13 @@ export async function loadDayPoints(context: AccountContext, dayId: string): Pro
   const content = await downloadTrack(context, dayId);
   // Decoded first, so that a damaged download is not stored.
   const points = decodeTrack(content);
-  await runUserTransaction(context, (scope) => writeTrack(scope, dayId, content));
+  try {
+    await runUserTransaction(context, (scope) => writeTrack(scope, dayId, content));
+  } catch (error) {
+    // A full disk must not hide a track that has been downloaded.
+    if (getErrorCause(error) !== 'storageFull') {
+      throw error;
+    }
+  }
   return points;
 }

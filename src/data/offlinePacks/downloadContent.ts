@@ -31,7 +31,7 @@ async function downloadFileSet(
 ): Promise<{ isComplete: boolean; sizeBytes: number }> {
   async function measureSizeBytes(): Promise<number> {
     return sum(
-      await Promise.all(files.map(({ path }) => context.fileStore.getFileSizeBytes(path))),
+      await Promise.all(files.map(({ path }) => context.services.fileStore.getFileSizeBytes(path))),
     );
   }
 
@@ -55,7 +55,7 @@ export async function downloadContent(
   context: PackContext,
   { areaId, directory, installedContent, onThumbnail, onProgress }: ContentRequest,
 ): Promise<PackContent> {
-  const { areaCatalog, fileStore, serverClock, signal, userId } = context;
+  const { areaCatalog, serverClock, services, signal, userId } = context;
   const packPath = getPackPath(userId, directory);
   const { area, features } = await retryRequest(() => areaCatalog.refreshArea(areaId), signal);
   const layers = await retryRequest(() => areaCatalog.refreshMapLayers(), signal);
@@ -63,7 +63,7 @@ export async function downloadContent(
 
   const geoJson = new TextEncoder().encode(JSON.stringify({ type: 'FeatureCollection', features }));
   throwIfAborted(signal);
-  await fileStore.writeFile(getFeaturesPath(packPath, area.dataVersion), geoJson);
+  await services.fileStore.writeFile(getFeaturesPath(packPath, area.dataVersion), geoJson);
 
   const glyphFiles = listGlyphRanges(features).map((range) => ({
     url: expandGlyphTemplate(layers.glyphsUrl, range),

@@ -54,13 +54,13 @@ async function downloadFile(context: PackContext, { url, path }: RemoteFile): Pr
   const content = await fetchFile(context, url);
   throwIfAborted(context.signal);
   if (content !== null) {
-    await context.fileStore.writeFile(path, new Uint8Array(content));
+    await context.services.fileStore.writeFile(path, new Uint8Array(content));
   }
 }
 
 async function downloadBatch(context: PackContext, files: RemoteFile[]): Promise<void> {
   const sizes = await Promise.all(
-    files.map(({ path }) => context.fileStore.getFileSizeBytes(path)),
+    files.map(({ path }) => context.services.fileStore.getFileSizeBytes(path)),
   );
   const missingFiles = files.filter((_file, index) => sizes[index] === null);
   throwIfAborted(context.signal);

@@ -53,7 +53,7 @@ export function createDownloadQueue(
       const failure = classifyFailure(error);
       if (failure === 'storage' && !signal.aborted) {
         // A disk that stays full would also stop the recording of a day.
-        await context.fileStore.deleteDirectory(getTilesPath(context.userId, directory));
+        await context.services.fileStore.deleteDirectory(getTilesPath(context.userId, directory));
       }
       await saveFields({ download: { directory, failure } });
     }

@@ -22,7 +22,7 @@ export async function deleteExpiredTiles(
   repository: PackRepository,
   queue: DownloadQueue,
 ): Promise<void> {
-  const { areaCatalog, fileStore, serverClock, userId } = context;
+  const { areaCatalog, serverClock, services, userId } = context;
   if (repository.getRecords().length === 0) {
     return;
   }
@@ -50,7 +50,7 @@ export async function deleteExpiredTiles(
           ? { ...record, content: { ...content, baseMapStatus, tileSizeBytes: 0 } }
           : record,
       );
-      await fileStore.deleteDirectory(getTilesPath(userId, content.directory));
+      await services.fileStore.deleteDirectory(getTilesPath(userId, content.directory));
     }
   }
 }

@@ -2,8 +2,6 @@ import { Mutex } from 'async-mutex';
 
 import type { MapFeature } from '@core/area/types';
 import type { PackContent, PackDirectory, PackRecord } from '@core/offlinePack/types';
-import type { FileStore } from '@services/fileStore';
-import type { SqlExecutor } from '@services/sqlDatabase';
 
 import type { PackContext } from './packContext';
 import { getFeaturesPath, getPackPath, getUserPacksPath } from './packPaths';
@@ -25,7 +23,7 @@ export function allocateDirectory({ services, serverClock }: PackContext): PackD
 }
 
 export async function loadPackRepository(
-  { fileStore, services: { database }, signal, userId }: PackContext,
+  { services: { database, fileStore }, signal, userId }: PackContext,
   onChange: () => void,
 ): Promise<PackRepository> {
   const rows = await database.queryRows<{ area_id: string; record_json: string }>(
@@ -84,13 +82,4 @@ export async function loadPackRepository(
       return collection.features;
     },
   };
-}
-
-/** For account deletion. Call it after the signal of the account is aborted. */
-export async function deleteUserPacks(
-  { database, fileStore }: { database: SqlExecutor; fileStore: FileStore },
-  userId: string,
-): Promise<void> {
-  await database.execute('DELETE FROM offline_packs WHERE user_id = ?', [userId]);
-  await fileStore.deleteDirectory(getUserPacksPath(userId));
 }

@@ -1,3 +1,4 @@
+import { serializeStorage } from '@test/createTestServices';
 import { buildPlannedRoute } from '@test/factories/plannedRoutes';
 import { createSyncFixture, flushPendingWork } from '@test/syncFixture';
 
@@ -13,13 +14,7 @@ test('leaves nothing of the user on the device', async () => {
 
   await deleteLocalUserData(services, user.id);
 
-  const tables = await services.database.queryRows<{ name: string }>(
-    "SELECT name FROM sqlite_master WHERE type = 'table'",
-  );
-  const rows = await Promise.all(
-    tables.map(({ name }) => services.database.queryRows(`SELECT * FROM ${name}`)),
-  );
-  expect(JSON.stringify([rows, [...services.keyValueStore.items]])).not.toContain(user.id);
+  expect(await serializeStorage(services)).not.toContain(user.id);
 });
 
 test("keeps another user's unsynced day", async () => {

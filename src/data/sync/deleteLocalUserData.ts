@@ -1,3 +1,4 @@
+import { getUserPacksPath } from '@data/offlinePacks/packPaths';
 import type { Services } from '@services/services';
 
 const SELECT_USER_TABLES = `
@@ -5,11 +6,11 @@ const SELECT_USER_TABLES = `
   WHERE tables.type = 'table' AND columns.name = 'user_id'`;
 
 /**
- * Deletes the user's rows from every table with a `user_id` column, and every key-value entry whose
- * key contains `userId`. Abort the account's signal first.
+ * Deletes the user's rows from every table with a `user_id` column, every key-value entry whose
+ * key contains `userId`, and the files of the user's packs. Abort the account's signal first.
  */
 export async function deleteLocalUserData(
-  { database, keyValueStore }: Pick<Services, 'database' | 'keyValueStore'>,
+  { database, fileStore, keyValueStore }: Services,
   userId: string,
 ): Promise<void> {
   await database.runTransaction(async (transaction) => {
@@ -19,4 +20,5 @@ export async function deleteLocalUserData(
   });
   const userKeys = (await keyValueStore.getAllKeys()).filter((key) => key.includes(userId));
   await Promise.all(userKeys.map((key) => keyValueStore.removeItem(key)));
+  await fileStore.deleteDirectory(getUserPacksPath(userId));
 }

@@ -1,4 +1,5 @@
 import type { AccountContext } from '@data/accountContext';
+import { createUserEntry } from '@data/keyValueEntry';
 
 import type { RecordType } from './types';
 
@@ -44,22 +45,16 @@ function reconcileTasks(requiredTasks: SyncTask[], storedTasks: SyncTask[]): Map
   return tasks;
 }
 
-export async function loadSyncQueue({
-  services: { database, keyValueStore },
-  userId,
-  signal,
-}: AccountContext): Promise<SyncQueue> {
-  const storageKey = `syncQueue:${userId}`;
+export async function loadSyncQueue(context: AccountContext): Promise<SyncQueue> {
+  const queueEntry = createUserEntry<SyncTask[]>(context, 'syncQueue');
   const tasks = reconcileTasks(
-    await database.queryRows<SyncTask>(SELECT_TASKS, [userId]),
-    JSON.parse((await keyValueStore.getItem(storageKey)) ?? '[]'),
+    await context.services.database.queryRows<SyncTask>(SELECT_TASKS, [context.userId]),
+    (await queueEntry.readValue()) ?? [],
   );
 
   function saveQueue(): void {
-    if (!signal.aborted) {
-      // A failed write loses nothing, because the next launch rebuilds the queue from SQLite.
-      keyValueStore.setItem(storageKey, JSON.stringify([...tasks.values()])).catch(console.error);
-    }
+    // A failed write loses nothing, because the next launch rebuilds the queue from SQLite.
+    queueEntry.writeValue([...tasks.values()]).catch(console.error);
   }
 
   return {

@@ -4,6 +4,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getAccessProblem, type LocationAccess } from '@core/recording/access';
 import type { AccountContext } from '@data/accountContext';
 
+/** Applies until `getAccess` first succeeds. */
+const UNKNOWN_ACCESS: LocationAccess = {
+  isServiceEnabled: true,
+  isPrecise: true,
+  foreground: 'undetermined',
+  background: 'undetermined',
+};
+
 interface LocationAccessState {
   /** The same object for as long as its values are. */
   access: LocationAccess;
@@ -35,9 +43,8 @@ export async function loadLocationAccessStore({
     return refreshAccess();
   }
 
-  const initialAccess = await location.getAccess();
   const store: LocationAccessStore = createStore(() => ({
-    access: initialAccess,
+    access: UNKNOWN_ACCESS,
     refreshAccess,
     requestForegroundAccess,
   }));
@@ -49,5 +56,7 @@ export async function loadLocationAccessStore({
     }
   });
   signal.addEventListener('abort', unsubscribe);
+  // A failure must not keep the app from launching.
+  await refreshAccess().catch(console.error);
   return store;
 }
