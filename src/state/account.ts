@@ -4,7 +4,7 @@ import type { AccountContext } from '@data/accountContext';
 import { loadAccountData, type AccountData } from './accountData';
 import { loadFollowedRouteStore, type FollowedRouteStore } from './followedRouteStore';
 import { loadFriendsStore, type FriendsStore } from './friendsStore';
-import { loadHealthStore, type HealthStore } from './healthStore';
+import { createHealthStore, type HealthStore } from './healthStore';
 import { createImportStore, type ImportStore } from './importStore';
 import { bindLanguageToProfile } from './profileLanguage';
 import { loadRecordingStore, type RecordingStore } from './recording/recordingStore';
@@ -34,7 +34,7 @@ export async function loadAccount(
     userId: context.userId,
     followedRouteStore: await loadFollowedRouteStore(context, data),
     friendsStore: await loadFriendsStore(context, data),
-    healthStore: await loadHealthStore(context, data),
+    healthStore: createHealthStore(context, data),
     importStore: createImportStore(context, data),
     recordingStore: await loadRecordingStore(context, data, settingsStore.getState().i18n),
     selectedAreaStore: await loadSelectedAreaStore(context, data),

@@ -77,6 +77,19 @@ describe('import', () => {
     expect(result).toEqual({ outcome: 'duplicate', dayId });
   });
 
+  test('skips a day of the account while a new device is downloading it', async () => {
+    const { launchDevice, server } = createSyncFixture();
+    await (await launchDevice()).recordDay();
+    const heldReply = server.failures.holdNextReply(/^GET \/days$/);
+    const second = await launchDevice();
+
+    const pendingResult = second.daysStore.getState().importDay(FILE_DAY);
+    await flushPendingWork();
+    (await heldReply)();
+
+    expect(await pendingResult).toMatchObject({ outcome: 'duplicate' });
+  });
+
   test('adds a second day on the same date', async () => {
     const device = await createSyncFixture().launchDevice();
     await device.recordDay();

@@ -9,8 +9,10 @@ import { findRunRecords, type RunRecord } from '@core/season/records';
 import type { DayEdits, PisteLabel, TrackPoint } from '@core/track/types';
 import type { TrackFileDay } from '@core/trackFile/types';
 import type { AccountContext } from '@data/accountContext';
+import { resolveWithFallback } from '@data/api/cacheFallback';
 import type { AreaCatalog } from '@data/areas/areaCatalog';
 import { importDay } from '@data/days/dayCreation';
+import { createImportMapLoader, IMPORT_REQUEST_TIMEOUT_MS } from '@data/days/dayMap';
 import {
   hasDownloadedAllDays,
   listBestRuns,
@@ -49,6 +51,7 @@ export interface DaysState {
   applyEdits(dayId: string, edits: DayEdits): Promise<void>;
   deleteDay(dayId: string): Promise<void>;
   importDay(fileDay: TrackFileDay): Promise<DayImportResult>;
+  /** Omits a recent day until it has been analyzed with its map. */
   listDayIdsAwaitingHealthExport(): Promise<string[]>;
   /** `isSaved` is false when the export is abandoned, as after a denied permission. */
   completeHealthExport(dayId: string, result: { isSaved: boolean }): Promise<void>;
@@ -64,6 +67,7 @@ export async function loadDaysStore(
   const readScope = getUserScope(context);
   const isDownloadComplete = await hasDownloadedAllDays(readScope);
   const importMutex = new Mutex();
+  const loadImportMap = createImportMapLoader(areaCatalog);
   // A track never changes, and a day's summary, runs and edits all need the same one.
   let lastTrack: { dayId: string; points: readonly TrackPoint[] } | null = null;
 
@@ -74,7 +78,17 @@ export async function loadDaysStore(
     return lastTrack.points;
   }
 
-  const store = createStore<DaysState>(() => ({
+  /** On a new device, the duplicate check of an import needs the days that the account has. */
+  async function waitForFirstDownload(): Promise<void> {
+    if (store.getState().downloadState === 'running') {
+      await resolveWithFallback(engine.downloadChanges('days'), {
+        fallback: undefined,
+        timeoutMs: IMPORT_REQUEST_TIMEOUT_MS,
+      });
+    }
+  }
+
+  const store: DaysStore = createStore<DaysState>(() => ({
     days: [],
     downloadState: isDownloadComplete ? 'complete' : 'running',
     readRunRecords: async () => findRunRecords(await listBestRuns(readScope)),
@@ -104,14 +118,18 @@ export async function loadDaysStore(
     },
 
     async importDay(fileDay) {
-      const result = await importMutex.runExclusive(() => importDay(context, areaCatalog, fileDay));
+      await waitForFirstDownload();
+      const result = await importMutex.runExclusive(() =>
+        importDay(context, loadImportMap, fileDay),
+      );
       if (result.outcome === 'imported') {
         await engine.enqueueAnalyzedDay(result.dayId);
       }
       return result;
     },
 
-    listDayIdsAwaitingHealthExport: () => listDayIdsAwaitingHealthExport(readScope),
+    listDayIdsAwaitingHealthExport: () =>
+      listDayIdsAwaitingHealthExport(readScope, context.serverClock.getTime()),
 
     async completeHealthExport(dayId, { isSaved }) {
       await runUserTransaction(context, async (scope) => {

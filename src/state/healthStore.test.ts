@@ -1,7 +1,10 @@
+import { MS_PER_HOUR } from '@core/time/constants';
 import { appendTrackPoints } from '@data/days/appendTrackPoints';
 import { createTestPhone, launchSignedIn, type TestPhone } from '@test/createTestPhone';
 import { createTestServices } from '@test/createTestServices';
-import { buildDayPoints, flushPendingWork } from '@test/syncFixture';
+import { buildGondolaDayPoints, GONDOLA } from '@test/factories/gondolaDay';
+import { buildTrackFileDay } from '@test/factories/trackFiles';
+import { buildDayPoints, DAY_AREA, flushPendingWork } from '@test/syncFixture';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
@@ -10,10 +13,10 @@ function createExportingPhone() {
   return createTestPhone({ healthExport: true, weightKg: 72 });
 }
 
-async function recordDay(phone: TestPhone) {
+async function recordDay(phone: TestPhone, points = buildDayPoints()) {
   const { account } = await launchSignedIn(phone);
   await account.activeDayStore.getState().startDay();
-  await appendTrackPoints(phone.services.database, buildDayPoints());
+  await appendTrackPoints(phone.services.database, points);
   const dayId = await account.activeDayStore.getState().finishDay({ shouldExportHealth: true });
   await flushPendingWork();
   return { account, dayId: String(dayId) };
@@ -121,4 +124,48 @@ test('a second device does not export a synced day', async () => {
 
   expect(account.daysStore.getState().days).toHaveLength(1);
   expect(services.health.writeCount).toBe(0);
+});
+
+describe('a day without a cached map', () => {
+  test('is exported with the totals of its map analysis', async () => {
+    const phone = createExportingPhone();
+    phone.areaData.addArea(DAY_AREA, [GONDOLA]);
+
+    const { dayId } = await recordDay(phone, buildGondolaDayPoints());
+
+    expect(phone.services.health.workouts.get(dayId)?.distanceM).toBeLessThan(100);
+  });
+
+  test('is exported after a day without a reply from the server', async () => {
+    const phone = createExportingPhone();
+    await launchSignedIn(phone);
+    phone.services.network.setOnline(false);
+    await recordDay(phone);
+    phone.services.clock.advanceTime(25 * MS_PER_HOUR);
+
+    await relaunchApp(phone);
+
+    expect(phone.services.health.writeCount).toBe(1);
+  });
+});
+
+test('a day with a cached map is exported without a connection', async () => {
+  const phone = createExportingPhone();
+  const { account } = await launchSignedIn(phone);
+  await account.areaCatalog.getFeatures(phone.areaData.addArea(DAY_AREA).id);
+  phone.services.network.setOnline(false);
+
+  await recordDay(phone);
+
+  expect(phone.services.health.writeCount).toBe(1);
+});
+
+test('an imported day is not exported', async () => {
+  const phone = createExportingPhone();
+  const { account } = await launchSignedIn(phone);
+
+  await account.daysStore.getState().importDay(buildTrackFileDay());
+  await flushPendingWork();
+
+  expect(phone.services.health.writeCount).toBe(0);
 });

@@ -17,11 +17,11 @@ interface HealthState {
 
 export type HealthStore = StoreApi<HealthState>;
 
-/** Exports the pending days in the background: at launch, on resume and when the days change. */
-export async function loadHealthStore(
+/** Exports the pending days in the background: at launch, on resume, on a change and after a sync. */
+export function createHealthStore(
   context: AccountContext,
-  { daysStore, profileStore }: AccountData,
-): Promise<HealthStore> {
+  { daysStore, profileStore, syncStore }: AccountData,
+): HealthStore {
   const { device, health } = context.services;
   const { completeHealthExport, listDayIdsAwaitingHealthExport, readDay } = daysStore.getState();
   const { updateProfile } = profileStore.getState();
@@ -75,6 +75,7 @@ export async function loadHealthStore(
   }
 
   daysStore.subscribe(scheduleExport);
+  syncStore.subscribe(scheduleExport);
   subscribeToResume(context, scheduleExport);
   scheduleExport();
   return store;

@@ -2,20 +2,20 @@ import { ServerUnreachableError } from '@core/errors/requestErrors';
 
 import { CACHE_FALLBACK_TIMEOUT_MS, resolveWithFallback } from './cacheFallback';
 
-const CACHE = { fallback: 'cache', hasCachedData: true };
+const CACHE = { fallback: 'cache', timeoutMs: CACHE_FALLBACK_TIMEOUT_MS };
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test.each([
-  [true, 'cache'],
-  [false, 'server'],
-])('a slow request with hasCachedData=%s resolves from the %s', async (hasCachedData, expected) => {
+  [CACHE_FALLBACK_TIMEOUT_MS, 'cache'],
+  [null, 'server'],
+])('a slow request with timeoutMs=%s resolves from the %s', async (timeoutMs, expected) => {
   const request = new Promise((resolve) => {
     setTimeout(() => resolve('server'), 2 * CACHE_FALLBACK_TIMEOUT_MS);
   });
 
-  const result = resolveWithFallback(request, { ...CACHE, hasCachedData });
+  const result = resolveWithFallback(request, { ...CACHE, timeoutMs });
   await jest.runAllTimersAsync();
 
   expect(await result).toBe(expected);

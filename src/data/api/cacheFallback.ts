@@ -4,19 +4,19 @@ export const CACHE_FALLBACK_TIMEOUT_MS = 2500;
 
 interface CacheFallback<Result> {
   fallback: Result;
-  /** When false, a slow request is awaited, because `fallback` has nothing to show. */
-  hasCachedData: boolean;
+  /** Null awaits a slow request, for a `fallback` that has nothing to show. */
+  timeoutMs: number | null;
 }
 
 /** Resolves to `fallback` if `request` fails or is slow. A slow request continues in the background. */
 export async function resolveWithFallback<Result>(
   request: Promise<Result>,
-  { fallback, hasCachedData }: CacheFallback<Result>,
+  { fallback, timeoutMs }: CacheFallback<Result>,
 ): Promise<Result> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<Result>((resolve) => {
-    if (hasCachedData) {
-      timer = setTimeout(() => resolve(fallback), CACHE_FALLBACK_TIMEOUT_MS);
+    if (timeoutMs !== null) {
+      timer = setTimeout(() => resolve(fallback), timeoutMs);
     }
   });
   try {

@@ -5,7 +5,7 @@ import type { AreaMatch, AreaSearchResult, MapFeature, SkiArea } from '@core/are
 import { logUnexpectedError } from '@core/errors/logUnexpectedError';
 import type { BoundingBox, LatLon } from '@core/geo/types';
 import type { AccountContext } from '@data/accountContext';
-import { resolveWithFallback } from '@data/api/cacheFallback';
+import { CACHE_FALLBACK_TIMEOUT_MS, resolveWithFallback } from '@data/api/cacheFallback';
 import { unwrapResponse } from '@data/api/client';
 
 import { type AreaFilter, fetchArea, fetchAreaMatches } from './areaApi';
@@ -94,7 +94,7 @@ export function createAreaCatalog({ api, services, userId }: AccountContext): Ar
     const request = downloadMatches(filter).then((matches) => ({ matches, isFromCache: false }));
     const result = await resolveWithFallback(request, {
       fallback: { matches: cachedMatches, isFromCache: true },
-      hasCachedData: cachedMatches.length > 0,
+      timeoutMs: cachedMatches.length > 0 ? CACHE_FALLBACK_TIMEOUT_MS : null,
     });
     if (result.isFromCache) {
       request.then(onLateResult, logUnexpectedError);

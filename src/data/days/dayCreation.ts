@@ -1,4 +1,4 @@
-/** The two ways in which a finished day is created on this device. Neither uses the network. */
+/** The two ways in which a finished day is created on this device. Both work offline. */
 import { dropCachedFix } from '@core/day/activeDay';
 import { truncateTitle } from '@core/day/title';
 import type { DayImportResult, SkiDay } from '@core/day/types';
@@ -18,9 +18,10 @@ import {
   readActiveDay,
   readActiveDayPoints,
 } from './activeDayRepository';
+import { type DayMapLoader, loadCachedMap } from './dayMap';
 import { findOverlappingDayId, type MapSource, saveDay, setMapSource } from './dayRepository';
 import { setAwaitsHealthExport } from './healthExportRepository';
-import { analyzeWithCachedMap } from './mapAnalysis';
+import { analyzeNewDay } from './mapAnalysis';
 import { writeTrack } from './trackRepository';
 
 /** Older than any edit, so a repeated first upload overwrites nothing, whatever the clock says. */
@@ -40,16 +41,12 @@ function getTimeRange(points: readonly TrackPoint[]): TimeRange | null {
 }
 
 async function buildNewDay(
-  catalog: AreaCatalog,
+  loadMap: DayMapLoader,
   { id, points, name, utcOffsetMin, edits }: TrackFileDay & { id: string },
   { startT, endT }: TimeRange,
 ): Promise<NewDay> {
   const track = encodeTrack(points);
-  const { area, analysis, mapSource } = await analyzeWithCachedMap(
-    catalog,
-    points,
-    edits ?? NO_EDITS,
-  );
+  const { area, analysis, mapSource } = await analyzeNewDay(points, edits ?? NO_EDITS, loadMap);
   const day: SkiDay = {
     id,
     startedAt: startT,
@@ -97,7 +94,8 @@ export async function finishActiveDay(
   }
 
   const recording = { id, points, utcOffsetMin, name: null, edits: null };
-  const newDay = await buildNewDay(catalog, recording, timeRange);
+  const loadMap: DayMapLoader = (positions) => loadCachedMap(catalog, positions);
+  const newDay = await buildNewDay(loadMap, recording, timeRange);
   await runUserTransaction(context, async (scope) => {
     // Deleted first, so that the track reuses the pages of the point rows on a nearly full disk.
     await deleteActiveDay(scope);
@@ -110,7 +108,7 @@ export async function finishActiveDay(
 /** Calls must not overlap: two concurrent imports of one file would both pass the duplicate check. */
 export async function importDay(
   context: AccountContext,
-  catalog: AreaCatalog,
+  loadMap: DayMapLoader,
   fileDay: TrackFileDay,
 ): Promise<DayImportResult> {
   const timeRange = getTimeRange(fileDay.points);
@@ -125,7 +123,7 @@ export async function importDay(
     return { outcome: 'duplicate', dayId: existingDayId };
   }
   const id = context.services.crypto.createUuid();
-  const newDay = await buildNewDay(catalog, { ...fileDay, id }, timeRange);
+  const newDay = await buildNewDay(loadMap, { ...fileDay, id }, timeRange);
   await runUserTransaction(context, (scope) => insertDay(scope, newDay));
   return { outcome: 'imported', dayId: id };
 }

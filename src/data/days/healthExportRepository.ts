@@ -1,5 +1,9 @@
 /** The mark never syncs, so only the recording device exports a day. */
+import { MS_PER_DAY } from '@core/time/constants';
 import type { UserScope } from '@data/sync/types';
+
+/** A workout is written once, and the map can remove a lift ridden down from the totals. */
+const MAP_ANALYSIS_TIMEOUT_MS = MS_PER_DAY;
 
 export function setAwaitsHealthExport(
   { executor, userId }: UserScope,
@@ -13,13 +17,15 @@ export function setAwaitsHealthExport(
   ]);
 }
 
-export async function listDayIdsAwaitingHealthExport({
-  executor,
-  userId,
-}: UserScope): Promise<string[]> {
+export async function listDayIdsAwaitingHealthExport(
+  { executor, userId }: UserScope,
+  now: number,
+): Promise<string[]> {
   const rows = await executor.queryRows<{ id: string }>(
-    'SELECT id FROM days WHERE user_id = ? AND awaits_health_export ORDER BY started_at',
-    [userId],
+    `SELECT id FROM days
+     WHERE user_id = ? AND awaits_health_export AND (map_source != 'none' OR ended_at <= ?)
+     ORDER BY started_at`,
+    [userId, now - MAP_ANALYSIS_TIMEOUT_MS],
   );
   return rows.map((row) => row.id);
 }

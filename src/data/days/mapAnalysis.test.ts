@@ -1,5 +1,9 @@
 import { analyzeTrack } from '@core/track/analyzeTrack';
+import { buildArea } from '@test/factories/areas';
+import { buildGondolaDayPoints, GONDOLA } from '@test/factories/gondolaDay';
 import { buildLift } from '@test/factories/mapFeatures';
+import { buildTrackFileDay } from '@test/factories/trackFiles';
+import { buildDescent, buildStop } from '@test/factories/tracks';
 import {
   buildDayPoints,
   createSyncFixture,
@@ -7,6 +11,8 @@ import {
   FIRST_RUN_EDITS,
   flushPendingWork,
 } from '@test/syncFixture';
+
+import { IMPORT_REQUEST_TIMEOUT_MS } from './dayMap';
 
 const AREA_FIELDS = { areaId: DAY_AREA.id, areaName: DAY_AREA.name };
 const LIFT = buildLift({
@@ -87,4 +93,48 @@ test('keeps an edit made on an offline device before the area was found', async 
   await second.setOnline(true);
 
   expect(device.daysStore.getState().days).toMatchObject([{ ...AREA_FIELDS, runCount: 1 }]);
+});
+
+test('a day whose only descent is a gondola ride keeps the area of the gondola', async () => {
+  const { areaData, launchDevice } = createSyncFixture();
+  const gondolaArea = areaData.addArea(buildArea({ bbox: [14.5, 46.281, 14.6, 46.35] }), [GONDOLA]);
+  areaData.addArea(buildArea({ id: 'village', bbox: [14.5, 46.25, 14.6, 46.279] }), []);
+  const device = await launchDevice();
+  await device.areaCatalog.getFeatures(gondolaArea.id);
+  const walkToVillage = buildDescent({ verticalM: 0, distanceM: 800, durationSec: 600 });
+
+  await device.recordDay(buildGondolaDayPoints([walkToVillage, buildStop({ durationSec: 1800 })]));
+
+  expect(device.daysStore.getState().days).toMatchObject([{ areaId: gondolaArea.id, runCount: 0 }]);
+});
+
+describe('an import', () => {
+  async function setUpImport() {
+    const { areaData, launchDevice, server } = createSyncFixture();
+    areaData.addArea(DAY_AREA, [GONDOLA]);
+    const { daysStore } = await launchDevice();
+    return { server, daysStore, importDay: daysStore.getState().importDay };
+  }
+
+  test('never shows totals without the map while the server replies', async () => {
+    const { daysStore, importDay } = await setUpImport();
+    const runCounts = new Set<number>();
+    daysStore.subscribe(({ days }) => days.forEach((day) => runCounts.add(day.runCount)));
+
+    await importDay(buildTrackFileDay({ points: buildGondolaDayPoints() }));
+    await flushPendingWork();
+
+    expect([...runCounts]).toEqual([0]);
+  });
+
+  test('of several days waits for a slow map only once', async () => {
+    const { daysStore, importDay, server } = await setUpImport();
+    void server.failures.holdNextReply(/features/);
+
+    void importDay(buildTrackFileDay({ points: buildDayPoints(-1) }));
+    void importDay(buildTrackFileDay({ points: buildDayPoints() }));
+    await jest.advanceTimersByTimeAsync(IMPORT_REQUEST_TIMEOUT_MS);
+
+    expect(daysStore.getState().days).toHaveLength(2);
+  });
 });

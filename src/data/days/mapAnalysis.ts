@@ -1,10 +1,6 @@
-/** A day is analyzed at once with what is cached. Sync checks its area with the server later. */
-import { selectArea } from '@core/area/selectArea';
+/** A day is analyzed at once with the available map. Sync checks its area with the server later. */
 import type { SkiArea } from '@core/area/types';
-import { selectRunPoints } from '@core/day/runPoints';
-import { getBoundingBox } from '@core/geo/boundingBox';
-import { toCoordinate } from '@core/geo/distance';
-import type { BoundingBox } from '@core/geo/types';
+import { selectAreaPoints } from '@core/day/areaPoints';
 import { analyzeTrack } from '@core/track/analyzeTrack';
 import type { DayAnalysis, DayEdits, TrackPoint } from '@core/track/types';
 import type { AccountContext } from '@data/accountContext';
@@ -12,33 +8,23 @@ import type { AreaCatalog } from '@data/areas/areaCatalog';
 import { getNextUpdatedAt } from '@data/sync/collectionRows';
 import { getUserScope, runUserTransaction } from '@data/sync/userScope';
 
+import { type DayMapLoader, loadServerMap } from './dayMap';
 import { type MapSource, readDay, readMapSource, setMapSource, updateDay } from './dayRepository';
 import { loadDayPoints } from './trackRepository';
 
-interface CachedMapAnalysis {
+interface InitialAnalysis {
   area: SkiArea | null;
   analysis: DayAnalysis;
   mapSource: MapSource;
 }
 
-async function findArea(
-  points: readonly TrackPoint[],
-  analysis: DayAnalysis,
-  findCandidates: (bbox: BoundingBox) => Promise<SkiArea[]>,
-): Promise<SkiArea | null> {
-  const runPoints = selectRunPoints(points, analysis.runs);
-  const bbox = getBoundingBox(runPoints.map(toCoordinate));
-  return bbox && selectArea(runPoints, await findCandidates(bbox));
-}
-
-export async function analyzeWithCachedMap(
-  catalog: AreaCatalog,
+export async function analyzeNewDay(
   points: readonly TrackPoint[],
   edits: DayEdits,
-): Promise<CachedMapAnalysis> {
+  loadMap: DayMapLoader,
+): Promise<InitialAnalysis> {
   const analysisWithoutMap = analyzeTrack(points, { edits });
-  const area = await findArea(points, analysisWithoutMap, catalog.findCachedAreasInBounds);
-  const features = area && (await catalog.getCachedFeatures(area.id));
+  const { area, features } = await loadMap(selectAreaPoints(points, analysisWithoutMap));
   return features
     ? { area, analysis: analyzeTrack(points, { features, edits }), mapSource: 'cache' }
     : { area, analysis: analysisWithoutMap, mapSource: 'none' };
@@ -51,7 +37,7 @@ export async function applyDayEdits(
 ): Promise<void> {
   const areaId = (await readDay(getUserScope(context), dayId))?.areaId;
   const features = areaId ? await catalog.getCachedFeatures(areaId) : null;
-  const analysis = analyzeTrack(points, { features: features ?? undefined, edits });
+  const analysis = analyzeTrack(points, { features: features ?? [], edits });
   await runUserTransaction(context, async (scope) => {
     // Sync can assign another area while the features load.
     const isMapCurrent = features !== null && (await readDay(scope, dayId))?.areaId === areaId;
@@ -74,8 +60,10 @@ export async function applyServerMap(
     return false;
   }
   const points = await loadDayPoints(context, dayId);
-  const area = await findArea(points, initialDay.analysis, catalog.findAreasInBounds);
-  const features = area ? await catalog.getFeatures(area.id) : undefined;
+  const { area, features } = await loadServerMap(
+    catalog,
+    selectAreaPoints(points, initialDay.analysis),
+  );
   const areaId = area?.id ?? null;
 
   return runUserTransaction(context, async (scope) => {
@@ -85,7 +73,7 @@ export async function applyServerMap(
       await updateDay(scope, dayId, (day) => ({
         areaId,
         areaName: area?.name ?? null,
-        analysis: analyzeTrack(points, { features, edits: day.analysis.edits }),
+        analysis: analyzeTrack(points, { features: features ?? [], edits: day.analysis.edits }),
         // The smallest increment, so that an edit made meanwhile on another device stays newer.
         analysisUpdatedAt: day.analysisUpdatedAt + 1,
       }));

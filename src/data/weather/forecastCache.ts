@@ -2,7 +2,7 @@ import { ApiError } from '@core/errors/requestErrors';
 import { MS_PER_HOUR } from '@core/time/constants';
 import type { Forecast, ForecastState } from '@core/weather/types';
 import type { AccountContext } from '@data/accountContext';
-import { resolveWithFallback } from '@data/api/cacheFallback';
+import { CACHE_FALLBACK_TIMEOUT_MS, resolveWithFallback } from '@data/api/cacheFallback';
 import { unwrapResponse } from '@data/api/client';
 
 const CACHE_LIFETIME_MS = MS_PER_HOUR;
@@ -99,7 +99,7 @@ export function createForecastCache({ api, serverClock, services }: AccountConte
       }
       return resolveWithFallback(requestRefresh(areaId), {
         fallback: entry ? createState(entry) : { status: 'unavailableOffline' },
-        hasCachedData: entry !== null,
+        timeoutMs: entry ? CACHE_FALLBACK_TIMEOUT_MS : null,
       });
     },
   };
