@@ -1,5 +1,4 @@
-import type { AccountContext } from '@data/accountContext';
-import { createApiClient } from '@data/api/client';
+import { createAccountContext } from '@data/accountContext';
 import { loadServerClock } from '@data/api/serverClock';
 import { migrateDatabase } from '@data/database/migrate';
 import type { Services } from '@services/services';
@@ -13,18 +12,12 @@ export async function createTestAccountContext(
   const serverClock = await loadServerClock(services);
   const controller = new AbortController();
 
-  async function getToken() {
-    controller.signal.throwIfAborted();
-    return token;
-  }
-
-  const context: AccountContext = {
-    services,
-    userId,
-    api: createApiClient(services, serverClock, { getToken }),
-    getToken,
-    serverClock,
-    signal: controller.signal,
-  };
+  await services.tokenStore.writeToken(token);
+  const context = createAccountContext(
+    { services, userId, serverClock, signal: controller.signal },
+    () => {},
+  );
+  // Cached now, because a second context on the same services replaces the stored token.
+  await context.getToken();
   return { ...context, dispose: () => controller.abort() };
 }

@@ -2,8 +2,6 @@ import { createLogin } from './createLogin';
 import { seedFriends } from './seedFriends';
 import { seedSeasons } from './seedSeasons';
 
-export { seedSeasons };
-
 /** Mirrors dev/server/logins.py. */
 const TEST_PASSWORD = 'firnline-dev';
 

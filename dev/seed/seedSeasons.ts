@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { getSeason } from '@core/season/season';
-import { MS_PER_MINUTE } from '@core/time/constants';
+import { MINUTES_PER_HOUR, MS_PER_MINUTE, SECONDS_PER_HOUR } from '@core/time/constants';
 import { getLocalDate, type LocalDate } from '@core/time/localDate';
 import { unwrapResponse, type ApiClient, type ApiSchemas } from '@data/api/client';
 
@@ -59,7 +59,7 @@ function planDays(userId: string, options: SeasonOptions): DayPlan[] {
   );
 
   return days.map(({ id, date }, index) => {
-    const localStartMin = Math.round(random.getNumber(8.5, 10.25) * 60);
+    const localStartMin = Math.round(random.getNumber(8.5, 10.25) * MINUTES_PER_HOUR);
     const title = TITLES[index] ?? '';
     const durationHours = title ? random.getNumber(3.6, 5.2) : random.getNumber(1.5, 4);
     return {
@@ -67,7 +67,7 @@ function planDays(userId: string, options: SeasonOptions): DayPlan[] {
       title,
       seed: seed * 1000 + index,
       startTime: Date.parse(date) + (localStartMin - RESORT_UTC_OFFSET_MIN) * MS_PER_MINUTE,
-      durationSec: durationFactor * durationHours * 3600,
+      durationSec: durationFactor * durationHours * SECONDS_PER_HOUR,
       speedFactor: speedFactor * random.getNumber(0.8, 1.1),
       maxDifficulty,
       endsWithGondolaDown: index % DAYS_PER_GONDOLA_RIDE_DOWN === 0,

@@ -1,7 +1,7 @@
 import type { Difficulty, MapFeature } from '@core/area/types';
 import { getDistanceM, toLatLon } from '@core/geo/distance';
 import type { Coordinate3d } from '@core/geo/types';
-import { MS_PER_SECOND } from '@core/time/constants';
+import { MS_PER_SECOND, SECONDS_PER_HOUR } from '@core/time/constants';
 import type { TrackPoint } from '@core/track/types';
 
 import { addGpsNoise } from '../../test/factories/tracksNoise';
@@ -9,8 +9,8 @@ import { createItinerary } from './itinerary';
 import { createRandomGenerator } from './random';
 import { createSkier } from './skier';
 
-const DEFAULT_DURATION_SEC = 5 * 3600;
-const MIN_DURATION_WITH_LUNCH_SEC = 3.5 * 3600;
+const DEFAULT_DURATION_SEC = 5 * SECONDS_PER_HOUR;
+const MIN_DURATION_WITH_LUNCH_SEC = 3.5 * SECONDS_PER_HOUR;
 const ACCURACY_M = 5;
 
 export interface SkiDayOptions {

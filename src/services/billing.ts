@@ -1,6 +1,6 @@
 import type { Entitlement, Plan, PlanId, StoreId } from '@core/entitlement/types';
 
-export interface StorePurchase {
+interface StorePurchase {
   store: StoreId;
   purchaseToken: string;
 }

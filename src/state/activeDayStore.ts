@@ -20,7 +20,7 @@ import type { UserScope } from '@data/sync/types';
 import { getUserScope, runUserTransaction } from '@data/sync/userScope';
 
 /** The stored state of a recording. The location feed is not its concern. */
-export interface ActiveDayState {
+interface ActiveDayState {
   activeDay: ActiveDay | null;
   /** Keeps the active day if there is one. */
   startDay(): Promise<void>;

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isProActive } from '@core/entitlement/entitlement';
 import type { Entitlement, Plan, PlanId } from '@core/entitlement/types';
-import { ApiError, isRequestError } from '@core/errors/requestErrors';
+import { ApiError, ignoreRequestError, isRequestError } from '@core/errors/requestErrors';
 import type { AccountContext } from '@data/accountContext';
 import { createBillingBackend } from '@data/entitlement/billingBackend';
 import { createUserEntry } from '@data/keyValueEntry';
@@ -14,7 +14,7 @@ import { subscribeToResume } from './subscribeToResume';
 export type PaywallOutcome =
   PurchaseOutcome | RestoreOutcome | 'verificationDelayed' | 'ownedByAnotherAccount';
 
-export interface EntitlementState {
+interface EntitlementState {
   /** Gates the paid features. Unlike `entitlement.pro`, it applies the 7-day offline limit. */
   isPro: boolean;
   /** The last known value. */
@@ -71,16 +71,10 @@ export async function loadEntitlementStore(context: AccountContext): Promise<Ent
       isPro: isProActive(entitlement, serverClock.getTime()),
     }));
     const initialVerificationCount = verificationCount;
-    try {
-      const entitlement = await billing.getEntitlement();
-      // Closing the payment sheet starts a refresh, whose response can predate the purchase.
-      if (verificationCount === initialVerificationCount) {
-        applyEntitlement(entitlement);
-      }
-    } catch (error) {
-      if (!isRequestError(error)) {
-        throw error;
-      }
+    const entitlement = await billing.getEntitlement().catch(ignoreRequestError);
+    // Closing the payment sheet starts a refresh, whose response can predate the purchase.
+    if (entitlement && verificationCount === initialVerificationCount) {
+      applyEntitlement(entitlement);
     }
   }
 

@@ -7,14 +7,14 @@ import type { SelectedFile } from '@services/filePicker';
 import type { AccountData } from './accountData';
 import { importFile, type ImportResult } from './importFile';
 
-export interface ImportProgress {
+interface ImportProgress {
   fileName: string;
   fileIndex: number;
   /** The finished fraction of the current file. */
   fileFraction: number;
 }
 
-export interface ImportState {
+interface ImportState {
   /** The number of files in the running or last import. */
   fileCount: number;
   /** Null while no import is running. */

@@ -13,7 +13,7 @@ import { estimatePackSizeBytes } from '@data/offlinePacks/sizeEstimate';
 
 import { subscribeToResume } from './subscribeToResume';
 
-export interface OfflinePacksState {
+interface OfflinePacksState {
   packs: OfflinePack[];
   totalSizeBytes: number;
   /** From 0 to 1, for the one pack in state `downloading`. */

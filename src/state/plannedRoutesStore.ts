@@ -25,7 +25,7 @@ export interface SavedRoute extends PlannedRoute {
   backup: BackupStatus;
 }
 
-export interface PlannedRoutesState {
+interface PlannedRoutesState {
   /** Most recently changed first. */
   routes: SavedRoute[];
   /** The skier's limits for a search. They are stored on this device only. */

@@ -12,7 +12,7 @@ import {
 import type { SyncEngine } from '@data/sync/syncEngine';
 import { getUserScope, runUserTransaction } from '@data/sync/userScope';
 
-export interface ProfileState {
+interface ProfileState {
   /** Includes unsynced changes. Null only if this device has never received the profile. */
   profile: Profile | null;
   backup: BackupStatus;

@@ -39,7 +39,7 @@ export async function loadSessionStore(
   const serverClock = await loadServerClock(services);
   // On Android the redirect arrives twice: from the browser and as a link.
   const signInMutex = new Mutex();
-  let current: { context: AccountContext; controller: AbortController } | null = null;
+  let activeSession: { context: AccountContext; controller: AbortController } | null = null;
 
   async function openAccount(userId: string, signInProfile?: Profile): Promise<void> {
     const controller = new AbortController();
@@ -47,7 +47,7 @@ export async function loadSessionStore(
       { services, userId, serverClock, signal: controller.signal },
       () => store.setState({ isExpired: true }),
     );
-    current = { context, controller };
+    activeSession = { context, controller };
     try {
       store.setState({ account: await loadAccount(context, settingsStore, signInProfile) });
     } catch (error) {
@@ -57,8 +57,8 @@ export async function loadSessionStore(
   }
 
   function closeAccount(): void {
-    current?.controller.abort();
-    current = null;
+    activeSession?.controller.abort();
+    activeSession = null;
     store.setState({ account: null, isExpired: false });
   }
 
@@ -95,7 +95,7 @@ export async function loadSessionStore(
     async signOut() {
       // Neither a full disk nor an unreadable token may prevent the sign-out.
       await getState().account?.recordingStore.getState().pauseRecording().catch(console.error);
-      const token = (await current?.context.getToken().catch(console.error)) ?? null;
+      const token = (await activeSession?.context.getToken().catch(console.error)) ?? null;
       await clearSession(services);
       closeAccount();
       const api = createApiClient(services, serverClock, { getToken: async () => token });
@@ -104,8 +104,8 @@ export async function loadSessionStore(
     },
 
     async deleteAccount() {
-      if (current) {
-        const { api, userId } = current.context;
+      if (activeSession) {
+        const { api, userId } = activeSession.context;
         await unwrapResponse(api.DELETE('/me'));
         closeAccount();
         await deleteLocalAccount(services, userId);

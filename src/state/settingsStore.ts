@@ -30,16 +30,16 @@ export async function loadSettingsStore({
   );
   const i18n = createI18n(initialLanguage);
 
-  return createStore<SettingsState>((set, get) => ({
+  return createStore<SettingsState>((setState, getState) => ({
     i18n,
     language: initialLanguage,
     selectedLanguage: null,
     selectLanguage(language) {
-      set({ selectedLanguage: language });
-      return get().setLanguage(language);
+      setState({ selectedLanguage: language });
+      return getState().setLanguage(language);
     },
     async setLanguage(language) {
-      set({ language });
+      setState({ language });
       await i18n.changeLanguage(language);
       // A full disk must not fail the launch, which applies the profile's language each time.
       await languageEntry.writeValue(language).catch(console.error);

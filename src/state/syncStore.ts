@@ -7,7 +7,7 @@ import { RECORD_TYPES } from '@data/sync/types';
 
 import { subscribeToResume } from './subscribeToResume';
 
-export interface SyncState extends SyncStatus {
+interface SyncState extends SyncStatus {
   /** Also retries refused records. Never rejects: `phase` tells the outcome. */
   syncNow(): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 
 import type { Difficulty, LiftType, MapFeature } from '@core/area/types';
-import { METERS_PER_DEGREE_LAT, RADIANS_PER_DEGREE } from '@core/geo/distance';
+import { getMetersPerDegreeLon, METERS_PER_DEGREE_LAT } from '@core/geo/distance';
 import type { Coordinate3d } from '@core/geo/types';
 
 import { buildLift, buildPiste, buildPointOfInterest } from './mapFeatures';
@@ -10,7 +10,7 @@ import { buildLift, buildPiste, buildPointOfInterest } from './mapFeatures';
 export const LARGE_AREA_LIFT_COUNT = 170;
 
 const ORIGIN = { lat: 47, lon: 11 };
-const METERS_PER_DEGREE_LON = METERS_PER_DEGREE_LAT * Math.cos(ORIGIN.lat * RADIANS_PER_DEGREE);
+const METERS_PER_DEGREE_LON = getMetersPerDegreeLon(ORIGIN.lat);
 const LIFT_SPACING_M = 800;
 const LIFT_LENGTH_M = 1500;
 const BASE_ELEVATION_M = 1500;

@@ -1,4 +1,8 @@
-import { METERS_PER_DEGREE_LAT, RADIANS_PER_DEGREE } from '@core/geo/distance';
+import {
+  getMetersPerDegreeLon,
+  METERS_PER_DEGREE_LAT,
+  RADIANS_PER_DEGREE,
+} from '@core/geo/distance';
 import type { LatLon } from '@core/geo/types';
 import { MS_PER_SECOND } from '@core/time/constants';
 import type { TrackPoint } from '@core/track/types';
@@ -75,7 +79,7 @@ export function buildPause(leg: TrackLeg): TrackLeg {
 export function buildTrack(legs: readonly TrackLeg[], options: TrackOptions = {}): TrackPoint[] {
   const { startT = TRACK_START_T, origin = TRACK_ORIGIN, intervalSec = 1 } = options;
   const { hasReceiverData = true, noiseSeed } = options;
-  const metersPerDegreeLon = METERS_PER_DEGREE_LAT * Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  const metersPerDegreeLon = getMetersPerDegreeLon(origin.lat);
   const points: TrackPoint[] = [];
   const state = { ...origin, segmentIndex: 0 };
   let elapsedSec = 0;

@@ -1,4 +1,4 @@
-import { METERS_PER_DEGREE_LAT, RADIANS_PER_DEGREE } from '@core/geo/distance';
+import { getMetersPerDegreeLon, METERS_PER_DEGREE_LAT } from '@core/geo/distance';
 import type { TrackPoint } from '@core/track/types';
 
 const POSITION_DEVIATION_M = 3;
@@ -34,7 +34,7 @@ export function addGpsNoise(points: readonly TrackPoint[], seed: number): TrackP
     return {
       ...point,
       lat: point.lat + northM / METERS_PER_DEGREE_LAT,
-      lon: point.lon + eastM / (METERS_PER_DEGREE_LAT * Math.cos(point.lat * RADIANS_PER_DEGREE)),
+      lon: point.lon + eastM / getMetersPerDegreeLon(point.lat),
       altM: point.altM === null ? null : point.altM + upM,
       speedMs: point.speedMs === null ? null : Math.abs(point.speedMs + speedErrorMs),
     };

@@ -1,7 +1,7 @@
 import { EVENT_TOPICS, type EventTopic } from '@data/events/topics';
 import type { Socket, SocketListeners } from '@services/network';
 
-function defer(callback: () => void) {
+function deferCallback(callback: () => void) {
   void Promise.resolve().then(callback);
 }
 
@@ -17,7 +17,7 @@ export class EventSockets {
 
   acceptSocket(listeners: SocketListeners): Socket {
     this.tokens.set(listeners, null);
-    defer(listeners.onOpen);
+    deferCallback(listeners.onOpen);
     return {
       send: (message) => this.authenticateSocket(listeners, JSON.parse(message).token),
       close: () => this.closeSocket(listeners),
@@ -27,7 +27,7 @@ export class EventSockets {
   publishEvent(userId: string, topic: EventTopic) {
     for (const [listeners, token] of this.tokens) {
       if (token !== null && this.findUserId(token) === userId) {
-        defer(() => listeners.onMessage(JSON.stringify({ topics: [topic] })));
+        deferCallback(() => listeners.onMessage(JSON.stringify({ topics: [topic] })));
       }
     }
   }
@@ -39,7 +39,7 @@ export class EventSockets {
   private authenticateSocket(listeners: SocketListeners, token: string) {
     if (this.tokens.has(listeners) && this.findUserId(token) !== undefined) {
       this.tokens.set(listeners, token);
-      defer(() => listeners.onMessage(JSON.stringify({ topics: EVENT_TOPICS })));
+      deferCallback(() => listeners.onMessage(JSON.stringify({ topics: EVENT_TOPICS })));
     } else {
       this.closeSocket(listeners);
     }
@@ -47,7 +47,7 @@ export class EventSockets {
 
   private closeSocket(listeners: SocketListeners) {
     if (this.tokens.delete(listeners)) {
-      defer(listeners.onClose);
+      deferCallback(listeners.onClose);
     }
   }
 }

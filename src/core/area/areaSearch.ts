@@ -29,6 +29,14 @@ export function splitSearchWords(text: string): string[] {
   return foldedText.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+/** Whether each of `queryWords` is a prefix of one of `words`. */
+export function matchesQueryWords(
+  words: readonly string[],
+  queryWords: readonly string[],
+): boolean {
+  return queryWords.every((prefix) => words.some((word) => word.startsWith(prefix)));
+}
+
 export function createMatch(area: SkiArea, position: LatLon | null): AreaMatch {
   return { area, distanceM: position && Math.round(getDistanceToBoundsM(position, area.bbox)) };
 }
@@ -49,10 +57,9 @@ export function filterAreasByName(
   position: LatLon | null,
 ): AreaMatch[] {
   const queryWords = splitSearchWords(query);
-  const matchingAreas = areas.filter(({ name }) => {
-    const nameWords = splitSearchWords(name);
-    return queryWords.every((prefix) => nameWords.some((word) => word.startsWith(prefix)));
-  });
+  const matchingAreas = areas.filter(({ name }) =>
+    matchesQueryWords(splitSearchWords(name), queryWords),
+  );
   return sort(
     matchingAreas.map((area) => createMatch(area, position)),
     ({ distanceM }) => distanceM ?? 0,

@@ -19,7 +19,7 @@ export interface LineDetail {
   profile: ProfilePoint[];
 }
 
-export interface PointDetail {
+interface PointDetail {
   type: 'point';
   properties: MapFeatureProperties;
   parts: [PointFeature];

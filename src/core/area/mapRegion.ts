@@ -1,6 +1,6 @@
 import { least } from 'd3-array';
 
-import { METERS_PER_DEGREE_LAT, RADIANS_PER_DEGREE } from '@core/geo/distance';
+import { expandBoundingBox } from '@core/geo/boundingBox';
 import type { BoundingBox, LatLon } from '@core/geo/types';
 
 import { getDistanceToBoundsM, intersectsBounds } from './areaGeometry';
@@ -16,11 +16,9 @@ export interface MapRegion {
 }
 
 export function createRegionAround({ lat, lon }: LatLon): MapRegion {
-  const latMargin = VICINITY_RADIUS_M / METERS_PER_DEGREE_LAT;
-  const lonMargin = latMargin / Math.cos(lat * RADIANS_PER_DEGREE);
   return {
     center: { lat, lon },
-    bounds: [lon - lonMargin, lat - latMargin, lon + lonMargin, lat + latMargin],
+    bounds: expandBoundingBox([lon, lat, lon, lat], VICINITY_RADIUS_M),
   };
 }
 

@@ -22,7 +22,7 @@ export interface Piste {
 }
 
 /** Leaves out shared sections, unless the piste has no other parts. */
-function getOwnParts(parts: readonly LineFeature[]): readonly LineFeature[] {
+export function getOwnParts(parts: readonly LineFeature[]): readonly LineFeature[] {
   const ownParts = parts.filter(({ properties }) => getPisteKeys(properties).length === 1);
   return ownParts.length > 0 ? ownParts : parts;
 }

@@ -1,6 +1,6 @@
 import { greatest, sort, sum } from 'd3-array';
 
-import { METERS_PER_DEGREE_LAT, RADIANS_PER_DEGREE } from '@core/geo/distance';
+import { containsPosition, expandBoundingBox } from '@core/geo/boundingBox';
 import type { LatLon } from '@core/geo/types';
 
 import { getAreaSizeSquareDeg } from './areaGeometry';
@@ -10,13 +10,8 @@ import type { SkiArea } from './types';
 const BBOX_MARGIN_M = 100;
 
 function countPositionsInArea(positions: readonly LatLon[], { bbox }: SkiArea): number {
-  const [west, south, east, north] = bbox;
-  const latMargin = BBOX_MARGIN_M / METERS_PER_DEGREE_LAT;
-  const lonMargin = latMargin / Math.cos(south * RADIANS_PER_DEGREE);
-  return sum(positions, ({ lat, lon }) => {
-    const isInLatRange = lat >= south - latMargin && lat <= north + latMargin;
-    return isInLatRange && lon >= west - lonMargin && lon <= east + lonMargin ? 1 : 0;
-  });
+  const bounds = expandBoundingBox(bbox, BBOX_MARGIN_M);
+  return sum(positions, (position) => (containsPosition(bounds, position) ? 1 : 0));
 }
 
 /** Returns the area with the most `positions`, the smaller on a tie, or null if none has any. */

@@ -16,5 +16,7 @@ export function normalizeTitle(text: string): string {
 
 /** For a name from a file, whose length must not prevent the import. */
 export function truncateTitle(text: string): string {
-  return normalizeTitle(Array.from(text.trim()).slice(0, MAX_TITLE_LENGTH).join(''));
+  // A code point is at most two UTF-16 units. The first cut bounds the array; the second is exact.
+  const prefix = text.trim().slice(0, 2 * MAX_TITLE_LENGTH);
+  return normalizeTitle(Array.from(prefix).slice(0, MAX_TITLE_LENGTH).join(''));
 }

@@ -21,3 +21,11 @@ export class ServerUnreachableError extends Error {
 export function isRequestError(error: unknown): error is ApiError | ServerUnreachableError {
   return error instanceof ApiError || error instanceof ServerUnreachableError;
 }
+
+/** Rethrows any other error. */
+export function ignoreRequestError(error: unknown): null {
+  if (!isRequestError(error)) {
+    throw error;
+  }
+  return null;
+}

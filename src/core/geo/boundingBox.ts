@@ -1,5 +1,6 @@
 import { extent } from 'd3-array';
 
+import { getMetersPerDegreeLon, METERS_PER_DEGREE_LAT } from './distance';
 import type { BoundingBox, Coordinate, Coordinate3d, LatLon } from './types';
 
 /** Returns null for an empty list. */
@@ -20,4 +21,13 @@ export function containsPosition(
   { lat, lon }: LatLon,
 ): boolean {
   return lon >= west && lon <= east && lat >= south && lat <= north;
+}
+
+export function expandBoundingBox(
+  [west, south, east, north]: BoundingBox,
+  marginM: number,
+): BoundingBox {
+  const latMargin = marginM / METERS_PER_DEGREE_LAT;
+  const lonMargin = marginM / getMetersPerDegreeLon(south);
+  return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
 }

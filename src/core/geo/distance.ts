@@ -6,6 +6,10 @@ const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METERS_PER_DEGREE_LAT = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+export function getMetersPerDegreeLon(lat: number): number {
+  return METERS_PER_DEGREE_LAT * Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
 /** Haversine distance. It allocates nothing, unlike Turf's, because it runs once per track point. */
 export function getDistanceM(from: LatLon, to: LatLon): number {
   const sinHalfLat = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);

@@ -1,5 +1,5 @@
 import type { SkiDay } from '@core/day/types';
-import { MS_PER_HOUR, MS_PER_SECOND } from '@core/time/constants';
+import { SECONDS_PER_HOUR } from '@core/time/constants';
 
 /** Metabolic equivalent of task, in kcal per kilogram and hour. */
 const DOWNHILL_SKIING_MET = 6;
@@ -17,7 +17,7 @@ export function createWorkout(
   { id, startedAt, endedAt, analysis }: SkiDay,
   weightKg: number | null,
 ): Workout {
-  const movingHours = (analysis.movingSec * MS_PER_SECOND) / MS_PER_HOUR;
+  const movingHours = analysis.movingSec / SECONDS_PER_HOUR;
   return {
     dayId: id,
     startedAt,

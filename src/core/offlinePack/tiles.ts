@@ -2,6 +2,7 @@ import { cross, range, sum } from 'd3-array';
 
 import type { MapLayers, TileLayer } from '@core/area/mapLayers';
 import { getCenter } from '@core/geo/boundingBox';
+import { RADIANS_PER_DEGREE } from '@core/geo/distance';
 import type { BoundingBox } from '@core/geo/types';
 
 export const MIN_PACK_ZOOM = 9;
@@ -24,7 +25,7 @@ function projectLongitude(lon: number): number {
 
 /** Web Mercator, from 0 at the north edge to 1 at the south edge. */
 function projectLatitude(lat: number): number {
-  return (1 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI) / 2;
+  return (1 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / Math.PI) / 2;
 }
 
 function getTileIndexes(start: number, end: number, zoom: number): number[] {

@@ -4,7 +4,7 @@ import type { Coordinate } from '@core/geo/types';
 export type PackFailure = 'noConnection' | 'server' | 'storage';
 
 /** `disabled`: the server has no tile layer, or forbids storing its tiles. */
-export type BaseMapStatus = 'available' | 'failed' | 'expired' | 'disabled';
+type BaseMapStatus = 'available' | 'failed' | 'expired' | 'disabled';
 
 export interface ThumbnailLine {
   isLift: boolean;
@@ -52,7 +52,7 @@ export interface PackMapSource {
   glyphsUrl: string | null;
 }
 
-export interface InstalledPack {
+interface InstalledPack {
   sizeBytes: number;
   downloadedAt: number;
   dataVersion: number;

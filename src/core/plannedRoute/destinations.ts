@@ -1,8 +1,8 @@
 import { greatest, sort } from 'd3-array';
 
-import { splitSearchWords } from '@core/area/areaSearch';
-import { getPisteKey, isLineFeature } from '@core/area/features';
-import { getDistinctPistes, type Piste } from '@core/area/pistes';
+import { matchesQueryWords, splitSearchWords } from '@core/area/areaSearch';
+import { isLineFeature } from '@core/area/features';
+import { getDistinctPistes, getOwnParts, type Piste } from '@core/area/pistes';
 import type { LineFeature, MapFeature, MapFeatureProperties } from '@core/area/types';
 import { getDistanceM, toLatLon } from '@core/geo/distance';
 import type { Coordinate3d, LatLon } from '@core/geo/types';
@@ -32,9 +32,8 @@ export function getEntryCoordinate(feature: MapFeature): Coordinate3d {
 }
 
 /** Prefers a part that is not shared with another piste, because it has the piste's own label. */
-function findTopPart({ key, parts }: Piste): LineFeature | undefined {
-  const ownParts = parts.filter(({ properties }) => getPisteKey(properties) === key);
-  return greatest(ownParts.length > 0 ? ownParts : parts, (part) => getEntryCoordinate(part)[2]);
+function findTopPart({ parts }: Piste): LineFeature | undefined {
+  return greatest(getOwnParts(parts), (part) => getEntryCoordinate(part)[2]);
 }
 
 /** Lists each signposted piste once, and every named lift, hut and restaurant. */
@@ -43,8 +42,10 @@ export function listDestinations(
   getSearchText: (properties: MapFeatureProperties) => string,
 ): Destination[] {
   const pistes = getDistinctPistes(features).flatMap((piste) => findTopPart(piste) ?? []);
-  const places = features.filter(({ properties: { kind, name } }) => kind !== 'piste' && name);
-  return [...places, ...new Set(pistes)].map((feature) => ({
+  const namedFeatures = features.filter(
+    ({ properties: { kind, name } }) => kind !== 'piste' && name,
+  );
+  return [...namedFeatures, ...new Set(pistes)].map((feature) => ({
     feature,
     position: toLatLon(getEntryCoordinate(feature)),
     searchWords: splitSearchWords(getSearchText(feature.properties)),
@@ -59,9 +60,7 @@ export function searchDestinations(
 ): DestinationMatch[] {
   const queryWords = splitSearchWords(query);
   const matches = destinations
-    .filter(({ searchWords }) =>
-      queryWords.every((prefix) => searchWords.some((word) => word.startsWith(prefix))),
-    )
+    .filter(({ searchWords }) => matchesQueryWords(searchWords, queryWords))
     .map(({ feature, position, searchWords }) => ({
       feature,
       distanceM: start && getDistanceM(start, position),

@@ -1,4 +1,4 @@
-import { METERS_PER_DEGREE_LAT, RADIANS_PER_DEGREE } from '@core/geo/distance';
+import { getMetersPerDegreeLon, METERS_PER_DEGREE_LAT } from '@core/geo/distance';
 import type { Coordinate3d } from '@core/geo/types';
 
 /** `x` and `y` are meters east and north. */
@@ -12,7 +12,7 @@ export type Projection = (coordinate: Coordinate3d) => PlanarPoint;
 
 /** Equirectangular; its scale error is below 1% across a ski area at `referenceLat`. */
 export function createProjection(referenceLat: number): Projection {
-  const metersPerDegreeLon = METERS_PER_DEGREE_LAT * Math.cos(referenceLat * RADIANS_PER_DEGREE);
+  const metersPerDegreeLon = getMetersPerDegreeLon(referenceLat);
   return (coordinate) => ({
     x: coordinate[0] * metersPerDegreeLon,
     y: coordinate[1] * METERS_PER_DEGREE_LAT,

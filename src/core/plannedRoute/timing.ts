@@ -1,7 +1,13 @@
 import { sort, sum } from 'd3-array';
 
 import type { LiftType, MapFeatureProperties } from '@core/area/types';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@core/time/constants';
+import {
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  MS_PER_MINUTE,
+  MS_PER_SECOND,
+  SECONDS_PER_MINUTE,
+} from '@core/time/constants';
 import { getLocalDate } from '@core/time/localDate';
 import type { Run } from '@core/track/types';
 
@@ -41,9 +47,6 @@ export const PACE_RUN_COUNT = 50;
 export const LIFT_WAIT_SEC = 120;
 export const WALKING_SPEED_MS = 1;
 
-const SECONDS_PER_MINUTE = MS_PER_MINUTE / MS_PER_SECOND;
-const MINUTES_PER_HOUR = MS_PER_HOUR / MS_PER_MINUTE;
-const MINUTES_PER_DAY = MS_PER_DAY / MS_PER_MINUTE;
 const MIN_PACE_DISTANCE_M = 1000;
 const DEFAULT_LIFT_SPEED_MS = 3;
 const LIFT_SPEEDS_MS: Record<LiftType, number> = {

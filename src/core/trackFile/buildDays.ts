@@ -1,4 +1,4 @@
-import { MAX_TITLE_LENGTH, normalizeTitle } from '@core/day/title';
+import { truncateTitle } from '@core/day/title';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@core/time/constants';
 import { getLocalDate } from '@core/time/localDate';
 
@@ -55,9 +55,7 @@ function splitIntoDays({ points, exportedDay }: ParsedTrack): DayPoints[] {
 }
 
 function normalizeName(name: string | null | undefined): string | null {
-  // A code point is at most two UTF-16 units. The first cut bounds the array; the second is exact.
-  const prefix = (name ?? '').trim().slice(0, 2 * MAX_TITLE_LENGTH);
-  return normalizeTitle(Array.from(prefix).slice(0, MAX_TITLE_LENGTH).join('')) || null;
+  return truncateTitle(name ?? '') || null;
 }
 
 /** A day of differently named tracks, such as "Lift 1" and "Run 1", takes the file's name. */

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@core/time/localDate';
 
 /** Values are those of the area's top unless named otherwise. Null means unknown. */
-export interface CurrentConditions {
+interface CurrentConditions {
   /** A WMO code; see `getWeatherCondition`. */
   weatherCode: number | null;
   baseTemperatureC: number | null;

@@ -1,5 +1,6 @@
 import type { MapFeature, SkiArea } from '@core/area/types';
 import type { ApiClient } from '@data/api/client';
+import { createRequestDeduplicator } from '@data/api/requestDeduplicator';
 
 import { fetchFeaturesGeoJson, parseFeatures } from './areaApi';
 import type { AreaRepository } from './areaRepository';
@@ -19,7 +20,7 @@ interface FeatureCache {
 export function createFeatureCache(api: ApiClient, repository: AreaRepository): FeatureCache {
   // Callers receive the same array for the same data, so they can memoize on its identity.
   let latestEntry: CacheEntry | null = null;
-  const pendingDownloads = new Map<string, Promise<MapFeature[]>>();
+  const deduplicateRequest = createRequestDeduplicator<MapFeature[]>();
 
   function getLatestEntry(areaId: string): CacheEntry | null {
     return latestEntry?.areaId === areaId ? latestEntry : null;
@@ -54,12 +55,7 @@ export function createFeatureCache(api: ApiClient, repository: AreaRepository): 
       if (entry?.dataVersion === area.dataVersion) {
         return entry.features;
       }
-      const key = `${area.id}:${area.dataVersion}`;
-      const download =
-        pendingDownloads.get(key) ??
-        downloadFeatures(area).finally(() => pendingDownloads.delete(key));
-      pendingDownloads.set(key, download);
-      return download;
+      return deduplicateRequest(`${area.id}:${area.dataVersion}`, () => downloadFeatures(area));
     },
   };
 }

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 
+import { concatenateChunks } from '@core/trackFile/compression';
 import type { AccountContext } from '@data/accountContext';
 import { unwrapResponse } from '@data/api/client';
 
@@ -11,11 +12,7 @@ function encodeMultipartBody(fileName: string, content: Uint8Array, boundary: st
       'Content-Type: application/gzip\r\n\r\n',
   );
   const footer = strToU8(`\r\n--${boundary}--\r\n`);
-  const body = new Uint8Array(header.length + content.length + footer.length);
-  body.set(header);
-  body.set(content, header.length);
-  body.set(footer, header.length + content.length);
-  return body;
+  return concatenateChunks([header, content, footer]);
 }
 
 export async function uploadTrack(

@@ -1,4 +1,5 @@
-import { isRequestError } from '@core/errors/requestErrors';
+/** Maintenance repeats at each resume, so a failed request only postpones it. */
+import { ignoreRequestError } from '@core/errors/requestErrors';
 import { hasExpiredTiles } from '@core/offlinePack/packRecord';
 import type { PackDirectory } from '@core/offlinePack/types';
 import { fetchArea } from '@data/areas/areaApi';
@@ -7,14 +8,6 @@ import type { DownloadQueue } from './downloadQueue';
 import type { PackContext } from './packContext';
 import { getTilesPath } from './packPaths';
 import { allocateDirectory, type PackRepository } from './packRepository';
-
-/** Maintenance repeats at each resume, so a failed request only postpones it. */
-function ignoreRequestError(error: unknown): null {
-  if (!isRequestError(error)) {
-    throw error;
-  }
-  return null;
-}
 
 /** Applies the server's tile age limit to installed packs and to incomplete downloads. */
 export async function deleteExpiredTiles(

@@ -4,6 +4,7 @@ import type { Forecast, ForecastState } from '@core/weather/types';
 import type { AccountContext } from '@data/accountContext';
 import { CACHE_FALLBACK_TIMEOUT_MS, resolveWithFallback } from '@data/api/cacheFallback';
 import { unwrapResponse } from '@data/api/client';
+import { createRequestDeduplicator } from '@data/api/requestDeduplicator';
 
 const CACHE_LIFETIME_MS = MS_PER_HOUR;
 
@@ -23,7 +24,7 @@ export interface ForecastCache {
 
 export function createForecastCache({ api, serverClock, services }: AccountContext): ForecastCache {
   const { clock, database, network } = services;
-  const pendingRefreshes = new Map<string, Promise<ForecastState>>();
+  const deduplicateRequest = createRequestDeduplicator<ForecastState>();
 
   function isExpired({ fetchedAt }: CacheEntry): boolean {
     // A negative age means that the clock was set back.
@@ -77,15 +78,6 @@ export function createForecastCache({ api, serverClock, services }: AccountConte
     return createState(entry);
   }
 
-  /** Concurrent callers share one request. */
-  function requestRefresh(areaId: string): Promise<ForecastState> {
-    const refresh =
-      pendingRefreshes.get(areaId) ??
-      refreshForecast(areaId).finally(() => pendingRefreshes.delete(areaId));
-    pendingRefreshes.set(areaId, refresh);
-    return refresh;
-  }
-
   return {
     async getCachedForecast(areaId) {
       const entry = await readEntry(areaId);
@@ -97,7 +89,8 @@ export function createForecastCache({ api, serverClock, services }: AccountConte
       if (entry && !isExpired(entry)) {
         return createState(entry);
       }
-      return resolveWithFallback(requestRefresh(areaId), {
+      const request = deduplicateRequest(areaId, () => refreshForecast(areaId));
+      return resolveWithFallback(request, {
         fallback: entry ? createState(entry) : { status: 'unavailableOffline' },
         timeoutMs: entry ? CACHE_FALLBACK_TIMEOUT_MS : null,
       });
