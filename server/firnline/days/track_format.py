@@ -1,8 +1,6 @@
 """Validates a track file: gzip of JSON columns of delta-encoded integers."""
 
-import gzip
 import zlib
-from io import BytesIO
 from itertools import accumulate
 from typing import Annotated, Literal, Self
 
@@ -13,6 +11,7 @@ from firnline.schemas import MAX_TIMESTAMP_MS, ApiModel
 
 MAX_POINT_COUNT = 300_000
 MAX_DECOMPRESSED_BYTES = 64 * 1024 * 1024
+GZIP_WINDOW_BITS = 16 + zlib.MAX_WBITS
 COLUMN_COUNT = 7
 UNITS_PER_DEGREE = 1_000_000
 
@@ -69,13 +68,16 @@ class TrackColumns(ApiModel):
 
 
 def decompress_track(content: bytes) -> bytes:
+    # The gzip module would spend seconds on an upload of many empty members or zero padding.
+    decompressor = zlib.decompressobj(GZIP_WINDOW_BITS)
     try:
-        with gzip.GzipFile(fileobj=BytesIO(content)) as gzip_file:
-            document = gzip_file.read(MAX_DECOMPRESSED_BYTES + 1)
-    except (gzip.BadGzipFile, EOFError, zlib.error) as error:
+        document = decompressor.decompress(content, MAX_DECOMPRESSED_BYTES + 1)
+    except zlib.error as error:
         raise InvalidTrackError(f"The track is not valid gzip: {error}") from error
     if len(document) > MAX_DECOMPRESSED_BYTES:
         raise TrackTooLargeError(f"The track exceeds {MAX_DECOMPRESSED_BYTES=}")
+    if not decompressor.eof or decompressor.unused_data:
+        raise InvalidTrackError("The track must be exactly one complete gzip member")
     return document
 
 

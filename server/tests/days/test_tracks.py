@@ -10,6 +10,8 @@ INVALID_TRACKS = {
     "not gzip": b"<gpx/>",
     "empty": b"",
     "truncated": build_track()[:-10],
+    "several gzip members": gzip.compress(b"") + build_track(),
+    "zero padding": build_track() + bytes(10),
     "not JSON": gzip.compress(b"<gpx/>"),
     "unknown version": build_track(formatVersion=2),
     "unequal lengths": build_track(altM=[1]),

@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 import boto3
 import pytest
 from moto import mock_aws
@@ -40,6 +42,16 @@ def test_delete_directory_keeps_a_sibling_with_the_same_prefix(file_store):
     file_store.delete_directory("a")
 
     assert file_store.read_file("ab/track") == b"content"
+
+
+def test_failed_write_leaves_only_the_previous_file(tmp_path):
+    file_store = create_file_store(FileSettings(directory=tmp_path))
+    file_store.write_file("track", b"first")
+
+    with patch("os.fsync", side_effect=OSError("No space")), pytest.raises(OSError, match="space"):
+        file_store.write_file("track", b"second")
+
+    assert [path.read_bytes() for path in tmp_path.iterdir()] == [b"first"]
 
 
 def test_missing_configuration_names_the_variables():
