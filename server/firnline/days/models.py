@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import JSON, BigInteger, ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from firnline.database import Base
@@ -9,7 +9,7 @@ from firnline.sync.models import SyncedRecord
 
 
 class SkiDay(SyncedRecord):
-    """A finished day. The totals repeat those in `analysis`, so queries need not parse it."""
+    """A finished day. The totals repeat those in `analysis_json`, so queries need not parse it."""
 
     __tablename__ = "ski_days"
     __table_args__ = (
@@ -36,7 +36,8 @@ class SkiDay(SyncedRecord):
     moving_sec: Mapped[int] = mapped_column(BigInteger)
     max_speed_kmh: Mapped[float]
     run_count: Mapped[int]
-    analysis: Mapped[dict[str, object]] = mapped_column(JSON)
+    # A `DayAnalysis`, as the API sends it.
+    analysis_json: Mapped[str]
     analysis_updated_at: Mapped[datetime]
 
 

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Response, UploadFile
 from firnline.auth.dependencies import CurrentUser, LockedUser
 from firnline.days import service
 from firnline.days.models import SkiDay
+from firnline.days.responses import create_day_response, create_page_response
 from firnline.days.schemas import DayPage, DayResponse, DayUpdate
 from firnline.dependencies import AppServices, DatabaseSession
 from firnline.sync.schemas import Cursor
@@ -15,18 +16,18 @@ TRACK_MEDIA_TYPE = "application/gzip"
 router = APIRouter(prefix="/days", tags=["days"])
 
 
-@router.get("")
+@router.get("", response_model=DayPage)
 def list_day_changes(
     user: CurrentUser, db_session: DatabaseSession, since: Cursor = None
-) -> DayPage:
-    return DayPage.model_validate(list_changes(db_session, SkiDay, user.id, since))
+) -> Response:
+    return create_page_response(list_changes(db_session, SkiDay, user.id, since))
 
 
-@router.put("/{day_id}")
+@router.put("/{day_id}", response_model=DayResponse)
 def save_day(
     day_id: UUID, update: DayUpdate, user: LockedUser, db_session: DatabaseSession
-) -> DayResponse:
-    return DayResponse.model_validate(service.save_day(db_session, user.id, day_id, update))
+) -> Response:
+    return create_day_response(service.save_day(db_session, user.id, day_id, update))
 
 
 @router.delete("/{day_id}", status_code=204)

@@ -83,9 +83,7 @@ class DayAnalysis(ApiModel):
     thumbnail: list[list[tuple[float, float]]]
 
 
-class DayUpdate(ApiModel):
-    """The first upload fixes the start, end and UTC offset. The area belongs to the analysis."""
-
+class DayFields(ApiModel):
     started_at: Timestamp
     ended_at: Timestamp
     utc_offset_min: int = Field(ge=-MINUTES_PER_DAY, le=MINUTES_PER_DAY)
@@ -94,13 +92,22 @@ class DayUpdate(ApiModel):
     title_updated_at: Timestamp
     area_id: AreaId | None
     area_name: Annotated[str, Field(pattern=r"^[^\x00]*$")] | None
-    analysis: DayAnalysis
     analysis_updated_at: Timestamp
 
 
-class DayResponse(DayUpdate):
+class DayUpdate(DayFields):
+    """The first upload fixes the start, end and UTC offset. The area belongs to the analysis."""
+
+    analysis: DayAnalysis
+
+
+class StoredDayFields(DayFields):
     id: UUID
     has_track: bool
+
+
+class DayResponse(StoredDayFields):
+    analysis: DayAnalysis
 
 
 class DayPage(ChangePage[DayResponse]):

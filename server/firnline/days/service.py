@@ -46,7 +46,7 @@ def set_analysis(day: SkiDay, update: DayUpdate) -> None:
     day.moving_sec = round(update.analysis.moving_sec)
     day.max_speed_kmh = update.analysis.max_speed_kmh
     day.run_count = update.analysis.run_count
-    day.analysis = update.analysis.model_dump(mode="json", by_alias=True)
+    day.analysis_json = update.analysis.model_dump_json(by_alias=True)
     day.analysis_updated_at = clamp_timestamp(update.analysis_updated_at)
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
-from typing import TypeVar
+from typing import Generic, TypeVar
 from uuid import UUID
 
 from sqlalchemy import false, select, true, union_all
@@ -24,16 +24,16 @@ class RecordDeletedError(ApiError):
 
 
 @dataclass(frozen=True)
-class Changes:
-    records: Sequence[SyncedRecord]
+class Changes(Generic[Record]):
+    records: Sequence[Record]
     deleted_ids: list[UUID]
     cursor: str
     has_more: bool
 
 
 def list_changes(
-    db_session: Session, model: type[SyncedRecord], user_id: UUID, cursor: str | None
-) -> Changes:
+    db_session: Session, model: type[Record], user_id: UUID, cursor: str | None
+) -> Changes[Record]:
     revision = int(cursor or 0)
     # One statement reads both tables from one snapshot. With two, the cursor could pass a change
     # that commits between them.

@@ -67,7 +67,7 @@ def upgrade() -> None:
         sa.Column("moving_sec", sa.BigInteger(), nullable=False),
         sa.Column("max_speed_kmh", sa.Double(), nullable=False),
         sa.Column("run_count", sa.Integer(), nullable=False),
-        sa.Column("analysis", sa.JSON(), nullable=False),
+        sa.Column("analysis_json", sa.String(), nullable=False),
         sa.Column("analysis_updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(

@@ -39,6 +39,30 @@ def build_day(start="2025-01-15T09:00:00+01:00", totals=None, **fields):
     } | fields
 
 
+def build_full_day(run_count):
+    """Fills every list of the analysis, in the proportions of a recorded day."""
+    time_range = {"startT": 1_736_928_000_000, "endT": 1_736_928_300_000}
+    descent = time_range | {"distanceM": 1900, "verticalM": 410}
+    piste = {"name": "Home Run", "ref": "1", "difficulty": "easy", "isUngroomed": False}
+    lift = {"name": "Summit", "liftType": "chair_lift"}
+    run = descent | {"avgSpeedKmh": 27.1, "maxSpeedKmh": 61.4, "pistes": [piste] * 2}
+    coordinates = [[14.5 + index / 1e4, 46.3 - index / 1e4] for index in range(6 * run_count)]
+    return build_day(
+        totals={
+            "runs": [run | {"index": index, "lapIndex": index} for index in range(run_count)],
+            "laps": [{"index": index, "lift": lift} for index in range(run_count)],
+            "intervals": [time_range | {"kind": "run"}] * 3 * run_count,
+            "exclusions": [descent | {"reason": "liftDown", "lift": lift}],
+            "edits": {
+                "trim": time_range,
+                "includedRanges": [time_range],
+                "excludedRanges": [time_range],
+            },
+            "thumbnail": [coordinates],
+        }
+    )
+
+
 def save_day(client, user, day_id=None, **fields):
     day_id = day_id or str(uuid4())
     client.put(f"/days/{day_id}", headers=user.headers, json=build_day(**fields)).raise_for_status()
