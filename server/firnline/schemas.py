@@ -20,7 +20,12 @@ MAX_TIMESTAMP_MS = 7_258_118_400_000
 
 class ApiModel(BaseModel):
     model_config = ConfigDict(
-        alias_generator=to_camel, validate_by_name=True, from_attributes=True, allow_inf_nan=False
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        allow_inf_nan=False,
+        # Pydantic refuses lone surrogates, which UTF-8 cannot encode, only in constrained strings.
+        str_min_length=0,
     )
 
 
