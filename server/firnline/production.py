@@ -2,6 +2,7 @@
 
 from fastapi import FastAPI
 
+from firnline.access_log import install_access_log_filter
 from firnline.billing.store_verifier import create_purchase_verifier
 from firnline.files.store import create_file_store
 from firnline.forecasts.open_meteo import create_forecast_provider
@@ -21,5 +22,6 @@ def create_production_services(settings: Settings) -> Services:
 
 
 def create_production_app() -> FastAPI:
+    install_access_log_filter()
     settings = Settings()
     return create_app(settings, create_production_services(settings))

@@ -5,7 +5,6 @@ import signal
 import socket
 import subprocess
 import sys
-import time
 from pathlib import Path
 
 import pytest
@@ -13,15 +12,6 @@ from aiosmtpd.controller import Controller
 from sqlalchemy import text
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
-WAIT_TIMEOUT_SEC = 180
-
-
-def wait_until(predicate, poll_interval_sec=0.02):
-    deadline = time.monotonic() + WAIT_TIMEOUT_SEC
-    while not predicate():
-        if time.monotonic() > deadline:
-            raise TimeoutError(f"The condition was not met within {WAIT_TIMEOUT_SEC=}")
-        time.sleep(poll_interval_sec)
 
 
 def find_free_port():
@@ -30,15 +20,21 @@ def find_free_port():
 
 
 class ManagedProcess:
-    def __init__(self, arguments, environment):
+    def __init__(self, arguments, environment, stdout_path):
         self.arguments = [sys.executable, "-m", *arguments]
         self.environment = environment
+        self.stdout_path = stdout_path
         self.start_process()
 
     def start_process(self):
-        self.process = subprocess.Popen(
-            self.arguments, env=self.environment, cwd=SERVER_DIRECTORY, start_new_session=True
-        )
+        with self.stdout_path.open("ab") as stdout:
+            self.process = subprocess.Popen(
+                self.arguments,
+                stdout=stdout,
+                env=self.environment,
+                cwd=SERVER_DIRECTORY,
+                start_new_session=True,
+            )
 
     def kill_process(self):
         os.killpg(self.process.pid, signal.SIGKILL)
@@ -88,17 +84,17 @@ def environment(settings, services, server_url, smtp_server):
 
 
 @pytest.fixture
-def server_process(environment, server_url, session_factory):
+def server_process(environment, server_url, session_factory, tmp_path):
     arguments = ["uvicorn", "--factory", "firnline.production:create_production_app"]
-    options = ["--port", server_url.rpartition(":")[2], "--log-level", "warning"]
-    process = ManagedProcess([*arguments, *options], environment)
+    options = ["--port", server_url.rpartition(":")[2]]
+    process = ManagedProcess([*arguments, *options], environment, tmp_path / "server.log")
     yield process
     process.kill_process()
 
 
 @pytest.fixture
-def worker_process(environment, session_factory):
-    process = ManagedProcess(["firnline.cli", "worker"], environment)
+def worker_process(environment, session_factory, tmp_path):
+    process = ManagedProcess(["firnline.cli", "worker"], environment, tmp_path / "worker.log")
     yield process
     process.kill_process()
 

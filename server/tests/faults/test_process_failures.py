@@ -11,7 +11,7 @@ from firnline.jobs.outbox import enqueue_job
 from firnline.mail.jobs import SendMailJob
 from firnline.mail.sender import MailMessage
 from tests.days.factories import build_day, build_track
-from tests.faults.conftest import wait_until
+from tests.waiting import wait_until
 
 CLIENT_COUNT = 200
 RETRY_INTERVAL_SEC = 1
