@@ -6,12 +6,12 @@ from firnline.jobs.job import Job
 from firnline.jobs.models import OutboxEntry
 
 
-def enqueue_job(db_session: Session, job: Job, run_at: datetime | None = None) -> None:
+def enqueue_job(db_session: Session, job: Job) -> None:
     """The job runs only if the transaction of `db_session` commits."""
     db_session.add(
         OutboxEntry(
             job_name=job.name,
             payload=job.model_dump(mode="json"),
-            run_at=run_at or datetime.now(UTC),
+            run_at=datetime.now(UTC),
         )
     )

@@ -2,6 +2,7 @@ import logging
 from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, sessionmaker
 
 from firnline.jobs.job import JobContext
@@ -14,6 +15,16 @@ INITIAL_RETRY_DELAY_SEC = 5
 MAX_RETRY_DELAY_SEC = 3600
 
 logger = logging.getLogger(__name__)
+
+
+def schedule_periodic_jobs(db_session: Session) -> None:
+    """Keeps an existing row, so a restart or a second worker does not change when it is due."""
+    entries = [
+        {"job_name": job_name, "payload": {}, "run_at": datetime.now(UTC), "is_periodic": True}
+        for job_name, job_type in JOB_TYPES_BY_NAME.items()
+        if job_type.interval is not None
+    ]
+    db_session.execute(insert(OutboxEntry).values(entries).on_conflict_do_nothing())
 
 
 def drain_outbox(
@@ -32,10 +43,11 @@ def drain_outbox(
 
 
 def lock_next_entry(db_session: Session) -> OutboxEntry | None:
+    """Retries come last: each can block the worker until an unresponsive service times out."""
     return db_session.scalar(
         select(OutboxEntry)
         .where(OutboxEntry.run_at <= datetime.now(UTC))
-        .order_by(OutboxEntry.run_at)
+        .order_by(OutboxEntry.attempt_count, OutboxEntry.run_at)
         .limit(1)
         .with_for_update(skip_locked=True)
     )
@@ -43,12 +55,26 @@ def lock_next_entry(db_session: Session) -> OutboxEntry | None:
 
 def run_entry(entry: OutboxEntry, context: JobContext) -> None:
     try:
+        job = JOB_TYPES_BY_NAME[entry.job_name].model_validate(entry.payload)
         with context.db_session.begin_nested():
-            JOB_TYPES_BY_NAME[entry.job_name].model_validate(entry.payload).run(context)
+            job.run(context)
     except Exception:
         logger.exception("Job failed: job_name=%s, id=%d", entry.job_name, entry.id)
-        delay_sec = min(INITIAL_RETRY_DELAY_SEC * 2**entry.attempt_count, MAX_RETRY_DELAY_SEC)
-        entry.run_at = datetime.now(UTC) + timedelta(seconds=delay_sec)
-        entry.attempt_count += 1
+        record_failure(context.db_session, entry)
+        return
+    if job.interval is not None and entry.is_periodic:
+        entry.run_at = datetime.now(UTC) + job.interval
+        entry.attempt_count = 0
     else:
         context.db_session.delete(entry)
+
+
+def record_failure(db_session: Session, entry: OutboxEntry) -> None:
+    delay_sec = min(INITIAL_RETRY_DELAY_SEC * 2**entry.attempt_count, MAX_RETRY_DELAY_SEC)
+    entry.run_at = datetime.now(UTC) + timedelta(seconds=delay_sec)
+    entry.attempt_count += 1
+    # During a release, an old worker can meet a job that only the new one knows.
+    job_type = JOB_TYPES_BY_NAME.get(entry.job_name)
+    if job_type is not None and entry.attempt_count == job_type.max_attempt_count:
+        logger.error("Job discarded: job_name=%s, id=%d", entry.job_name, entry.id)
+        db_session.delete(entry)

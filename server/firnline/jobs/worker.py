@@ -1,20 +1,15 @@
 """Celery only schedules. The jobs stay in the outbox: its SQL broker loses a killed task."""
 
-from pathlib import Path
-from tempfile import TemporaryDirectory
-
 from celery import Celery
 from sqlalchemy import text
+from sqlalchemy.orm import Session, sessionmaker
 
 from firnline.database import create_database_engine, create_session_factory, parse_database_url
-from firnline.jobs.outbox import enqueue_job
-from firnline.jobs.registry import JOB_TYPES_BY_NAME
-from firnline.jobs.runner import drain_outbox
+from firnline.jobs.runner import drain_outbox, schedule_periodic_jobs
 from firnline.services import Services
 from firnline.settings import Settings
 
 DRAIN_INTERVAL_SEC = 2
-BROKER_CLEANUP_INTERVAL_SEC = 600
 
 
 def get_broker_url(settings: Settings) -> str:
@@ -22,39 +17,36 @@ def get_broker_url(settings: Settings) -> str:
     return settings.broker_url or f"sqla+{database_url}"
 
 
-def create_celery_app(settings: Settings, services: Services) -> Celery:
+def delete_consumed_messages(session_factory: sessionmaker[Session]) -> None:
+    """The SQL broker marks consumed messages invisible and never deletes them."""
+    with session_factory.begin() as db_session:
+        db_session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+
+
+def create_celery_app(
+    session_factory: sessionmaker[Session], settings: Settings, services: Services
+) -> Celery:
     celery_app = Celery("firnline", broker=get_broker_url(settings))
     celery_app.conf.broker_connection_max_retries = None
-    session_factory = create_session_factory(create_database_engine(settings.database_url))
 
     @celery_app.task
     def run_due_jobs() -> None:
         drain_outbox(session_factory, settings, services)
-
-    @celery_app.task
-    def enqueue_periodic_job(job_name: str) -> None:
-        with session_factory.begin() as db_session:
-            enqueue_job(db_session, JOB_TYPES_BY_NAME[job_name]())
-
-    @celery_app.task
-    def delete_consumed_messages() -> None:
-        """The SQL broker marks consumed messages invisible and never deletes them."""
-        with session_factory.begin() as db_session:
-            db_session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+        if settings.broker_url is None:
+            delete_consumed_messages(session_factory)
 
     celery_app.add_periodic_task(DRAIN_INTERVAL_SEC, run_due_jobs.s())
-    if settings.broker_url is None:
-        celery_app.add_periodic_task(BROKER_CLEANUP_INTERVAL_SEC, delete_consumed_messages.s())
-    for job_name, job_type in JOB_TYPES_BY_NAME.items():
-        if job_type.interval is not None:
-            interval_sec = job_type.interval.total_seconds()
-            celery_app.add_periodic_task(interval_sec, enqueue_periodic_job.s(job_name))
     return celery_app
 
 
 def run_worker(settings: Settings, services: Services) -> None:
-    with TemporaryDirectory() as schedule_directory:
-        schedule_path = Path(schedule_directory) / "schedule"
-        create_celery_app(settings, services).worker_main(
-            ["--quiet", "worker", "--pool=solo", "--beat", f"--schedule={schedule_path}"]
-        )
+    engine = create_database_engine(settings.database_url)
+    session_factory = create_session_factory(engine)
+    with session_factory.begin() as db_session:
+        schedule_periodic_jobs(db_session)
+    # Celery forks its beat process, which must not inherit an open connection.
+    engine.dispose()
+    # Unlike the default scheduler, this one writes no file.
+    create_celery_app(session_factory, settings, services).worker_main(
+        ["--quiet", "worker", "--pool=solo", "--beat", "--scheduler=celery.beat.Scheduler"]
+    )

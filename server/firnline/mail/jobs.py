@@ -8,6 +8,8 @@ logger = logging.getLogger(__name__)
 
 class SendMailJob(Job):
     name = "send_mail"
+    # A week of hourly retries, after which every mailed link has expired.
+    max_attempt_count = 180
 
     message: MailMessage
 

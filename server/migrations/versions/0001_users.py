@@ -16,9 +16,17 @@ def upgrade() -> None:
         sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("run_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_periodic", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_entries")),
     )
     op.create_index(op.f("ix_outbox_entries_run_at"), "outbox_entries", ["run_at"], unique=False)
+    op.create_index(
+        op.f("ix_outbox_entries_job_name"),
+        "outbox_entries",
+        ["job_name"],
+        unique=True,
+        postgresql_where=sa.text("is_periodic"),
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
