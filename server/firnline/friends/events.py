@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from firnline.events.publisher import publish_event
@@ -9,5 +8,4 @@ from firnline.friends.friendships import select_friendships
 
 def publish_to_friends(db_session: Session, user_id: UUID) -> None:
     """Publishes the `friends` event to every friend of `user_id`."""
-    for friend_id in db_session.scalars(select(select_friendships(user_id).c.friend_id)):
-        publish_event(db_session, friend_id, "friends")
+    publish_event(db_session, select_friendships(user_id).c.friend_id, "friends")

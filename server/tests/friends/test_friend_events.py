@@ -1,8 +1,11 @@
+from uuid import uuid4
+
 import psycopg
 import pytest
 
 from firnline.events.publisher import EVENT_CHANNEL
-from tests.friends.actions import accept_code
+from tests.days.factories import build_day
+from tests.friends.actions import accept_code, add_friend
 
 
 @pytest.fixture
@@ -54,3 +57,13 @@ def test_account_deletion_notifies_friends(client, collect_recipients, user, fri
     recipients = collect_recipients(lambda: client.delete("/me", headers=user.headers))
 
     assert recipients == {str(friend.id)}
+
+
+def test_new_day_notifies_every_friend(client, collect_recipients, user, friend, sender):
+    add_friend(client, sender, user)
+
+    recipients = collect_recipients(
+        lambda: client.put(f"/days/{uuid4()}", headers=user.headers, json=build_day())
+    )
+
+    assert recipients == {str(friend.id), str(sender.id)}

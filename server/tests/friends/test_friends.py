@@ -1,8 +1,10 @@
 from unittest.mock import ANY
+from uuid import uuid4
 
+import pytest
 from sqlalchemy import Engine, event
 
-from tests.days.factories import build_track, save_day, upload_track
+from tests.days.factories import build_day, build_track, save_day, upload_track
 from tests.friends.actions import add_friend, list_friend_names
 
 DAY_TOTALS = {"distanceM": 8000, "verticalM": 600, "movingSec": 1200, "maxSpeedKmh": 48.5}
@@ -12,7 +14,7 @@ def get_stats(client, user, friend):
     return client.get(f"/friends/{friend.id}/stats", headers=user.headers)
 
 
-def count_list_queries(client, user):
+def count_queries(send_request):
     statements = []
 
     def record_statement(_connection, _cursor, statement, *_arguments):
@@ -20,7 +22,7 @@ def count_list_queries(client, user):
 
     event.listen(Engine, "before_cursor_execute", record_statement)
     try:
-        client.get("/friends", headers=user.headers).raise_for_status()
+        send_request().raise_for_status()
     finally:
         event.remove(Engine, "before_cursor_execute", record_statement)
     return len(statements)
@@ -82,14 +84,22 @@ def test_deleted_day_is_no_longer_visible(client, user, friend):
     assert get_stats(client, user, friend).json()["seasons"] == []
 
 
-def test_query_count_is_independent_of_the_friend_count(client, create_user, user, friend):
-    expected_count = count_list_queries(client, user)
+@pytest.mark.parametrize(
+    ("method", "path", "body"), [("GET", "/friends", None), ("PUT", "/days/{id}", build_day())]
+)
+def test_query_count_is_independent_of_the_friend_count(
+    client, create_user, user, friend, method, path, body
+):
+    def send_request():
+        return client.request(method, path.format(id=uuid4()), headers=user.headers, json=body)
+
+    expected_count = count_queries(send_request)
     for _ in range(3):
         other_friend = create_user()
         add_friend(client, user, other_friend)
         save_day(client, other_friend)
 
-    assert count_list_queries(client, user) == expected_count > 0
+    assert count_queries(send_request) == expected_count > 0
 
 
 def test_stats_of_a_friend_of_a_friend_are_not_found(client, create_user, user, friend):
