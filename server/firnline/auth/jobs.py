@@ -2,8 +2,6 @@
 
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import delete
-
 from firnline.auth.models import (
     AuthorizationCode,
     PasswordResetToken,
@@ -13,6 +11,7 @@ from firnline.auth.models import (
 from firnline.auth.password_reset import send_reset_link
 from firnline.auth.registration import send_registration_link
 from firnline.jobs.job import Job, JobContext
+from firnline.locks import delete_unlocked_rows
 from firnline.rate_limits.models import RateLimitCounter
 from firnline.users.models import Language
 from firnline.users.service import find_user_by_email
@@ -51,7 +50,7 @@ class DeleteExpiredAuthRowsJob(Job):
             UserSession,
             RateLimitCounter,
         ):
-            context.db_session.execute(delete(model).where(model.expires_at <= datetime.now(UTC)))
+            delete_unlocked_rows(context.db_session, model, model.expires_at <= datetime.now(UTC))
 
 
 JOB_TYPES: list[type[Job]] = [SendRegistrationLinkJob, SendResetLinkJob, DeleteExpiredAuthRowsJob]

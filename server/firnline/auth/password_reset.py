@@ -8,7 +8,7 @@ from firnline.auth.models import AuthorizationCode, PasswordResetToken, UserSess
 from firnline.auth.passwords import hash_password
 from firnline.auth.tokens import hash_token
 from firnline.events.publisher import publish_event
-from firnline.mail.service import enqueue_mail
+from firnline.mail.service import enqueue_mail, render_mail
 from firnline.settings import Settings
 from firnline.users.models import User
 
@@ -25,15 +25,13 @@ def send_reset_link(
         PasswordResetToken(token_hash=hash_token(token), user_id=user.id, expires_at=expires_at)
     )
     link = f"{settings.public_url}/auth/reset-password?token={token}&ui_locales={user.locale}"
-    enqueue_mail(
-        db_session, settings, template_name, to=user.email, language=user.locale, link=link
-    )
+    message = render_mail(settings, template_name, to=user.email, language=user.locale, link=link)
+    enqueue_mail(db_session, message)
 
 
 def reset_password(db_session: Session, user: User, password: str) -> None:
-    """Also revokes every reset token, authorization code and session of `user`."""
+    """Also revokes every token, code and session of `user`, whose row the caller has locked."""
     user.password_hash = hash_password(password)
-    # Codes before sessions: a code that is being redeemed still adds a session.
     for model in (PasswordResetToken, AuthorizationCode, UserSession):
         db_session.execute(delete(model).filter_by(user_id=user.id))
     # Connected devices refetch the profile, get a 401 and sign out.

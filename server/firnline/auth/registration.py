@@ -14,7 +14,7 @@ from firnline.auth.models import RegistrationToken
 from firnline.auth.password_reset import send_reset_link
 from firnline.auth.passwords import hash_password
 from firnline.auth.tokens import hash_token
-from firnline.mail.service import enqueue_mail
+from firnline.mail.service import enqueue_mail, render_mail
 from firnline.settings import Settings
 from firnline.users.models import Language, User
 from firnline.users.service import find_user_by_email
@@ -37,7 +37,8 @@ def send_registration_link(
         RegistrationToken(token_hash=hash_token(token), email=email, expires_at=expires_at)
     )
     link = f"{settings.public_url}/auth/verify?token={token}&ui_locales={language}"
-    enqueue_mail(db_session, settings, "verify_email.jinja", to=email, language=language, link=link)
+    message = render_mail(settings, "verify_email.jinja", to=email, language=language, link=link)
+    enqueue_mail(db_session, message)
 
 
 def create_account(db_session: Session, email: str, password: str, language: Language) -> None:

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from firnline.auth.models import UserSession
 from firnline.errors import ApiError
+from firnline.locks import lock_user
 from firnline.settings import Settings
 
 # Longer than the gap between two ski seasons.
@@ -53,6 +54,7 @@ def authenticate_token(db_session: Session, settings: Settings, token: str) -> U
     if user_session is None or user_session.expires_at <= now:
         raise UnauthorizedError("The session is expired or revoked")
     if user_session.expires_at < now + SESSION_LIFETIME - SESSION_RENEWAL_INTERVAL:
+        lock_user(db_session, user_session.user_id)
         db_session.execute(
             update(UserSession)
             .where(UserSession.id == user_session.id)

@@ -18,9 +18,13 @@ def hash_token(token: str) -> bytes:
 
 def lock_token(db_session: Session, token_type: type[TokenT], token: str) -> TokenT | None:
     """Returns the unexpired row of `token`. The lock lets only one transaction consume it."""
-    return db_session.scalar(
+    query = (
         select(token_type)
         .where(token_type.token_hash == hash_token(token))
         .where(token_type.expires_at > datetime.now(UTC))
-        .with_for_update()
     )
+    unlocked_token = db_session.scalar(query)
+    if unlocked_token is None:
+        return None
+    unlocked_token.lock_owner(db_session)
+    return db_session.scalar(query.with_for_update())

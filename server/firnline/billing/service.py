@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from firnline.billing.models import Subscription
@@ -15,6 +15,7 @@ from firnline.billing.verifier import (
 )
 from firnline.errors import ApiError
 from firnline.events.publisher import publish_event
+from firnline.locks import acquire_advisory_lock
 from firnline.users.models import User
 
 # The maximum delay until a refund or a cancellation is detected.
@@ -93,8 +94,7 @@ def lock_subscription(
     db_session: Session, store: Store, subscription_id: str
 ) -> Subscription | None:
     # An advisory lock also covers a row that does not exist yet.
-    lock_key = func.hashtextextended(f"subscription:{store}:{subscription_id}", 0)
-    db_session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(db_session, f"subscription:{store}:{subscription_id}")
     return db_session.get(Subscription, (store, subscription_id))
 
 

@@ -3,15 +3,15 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
-from uuid import UUID
 
 from anyio import create_task_group
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
-from firnline.auth.sessions import UnauthorizedError, authenticate_token
-from firnline.dependencies import AppContext, CurrentAppContext, run_transaction
+from firnline.auth.dependencies import fetch_user_id
+from firnline.auth.sessions import UnauthorizedError
+from firnline.dependencies import AppContext, CurrentAppContext
 from firnline.events.hub import EventHub
 from firnline.schemas import ApiModel
 
@@ -41,17 +41,13 @@ async def receive_token(websocket: WebSocket) -> str:
     return AuthenticationMessage.model_validate_json(message.get("text") or "").token
 
 
-async def authenticate_user(context: AppContext, token: str) -> UUID:
-    return (await run_transaction(context, authenticate_token, context.settings, token)).user_id
-
-
 async def send_events(websocket: WebSocket, context: AppContext, token: str) -> None:
     event_hub: EventHub = websocket.app.state.event_hub
-    with event_hub.subscribe_user(await authenticate_user(context, token)) as subscription:
+    with event_hub.subscribe_user(await fetch_user_id(context, token)) as subscription:
         while True:
             topics = await subscription.receive_topics()
             # The session can be revoked while the socket is open.
-            await authenticate_user(context, token)
+            await fetch_user_id(context, token)
             await websocket.send_json({"topics": topics})
 
 

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from firnline.events.publisher import publish_event
@@ -16,7 +16,6 @@ from firnline.friends.errors import (
 )
 from firnline.friends.friendships import create_friendship
 from firnline.friends.models import Invitation, InvitationState
-from firnline.mail.service import enqueue_mail
 from firnline.settings import Settings
 from firnline.users.models import User
 
@@ -38,9 +37,7 @@ def require_display_name(user: User) -> None:
         raise ProfileIncompleteError("displayName must be set before adding friends")
 
 
-def create_invitation(
-    db_session: Session, settings: Settings, user: User, email: str | None
-) -> Invitation:
+def create_invitation(db_session: Session, user: User, email: str | None) -> Invitation:
     require_display_name(user)
     code = generate_code()
     while db_session.get(Invitation, code) is not None:
@@ -50,17 +47,6 @@ def create_invitation(
         code=code, from_user=user, email=email, created_at=now, expires_at=now + INVITATION_LIFETIME
     )
     db_session.add(invitation)
-    if email is not None:
-        enqueue_mail(
-            db_session,
-            settings,
-            "invitation.jinja",
-            to=email,
-            language=user.locale,
-            name=user.display_name,
-            code=code,
-            link=build_link(settings, code),
-        )
     publish_event(db_session, user.id, "friends")
     return invitation
 
@@ -111,3 +97,12 @@ def revoke_invitation(db_session: Session, user_id: UUID, code_text: str) -> Non
         raise UsedInvitationError(f"code={invitation.code} has state=accepted")
     invitation.state = "revoked"
     publish_event(db_session, user_id, "friends")
+
+
+def clear_recipient_email(db_session: Session, user: User) -> None:
+    """Removes the address of `user` from other users' invitations. Their codes stay valid."""
+    db_session.execute(
+        update(Invitation)
+        .where(Invitation.email == user.email, Invitation.from_user_id != user.id)
+        .values(email=None)
+    )

@@ -32,7 +32,7 @@ class Invitation(Base):
     code: Mapped[str] = mapped_column(primary_key=True)
     from_user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
     # The address that the invitation was mailed to. Anyone who has the code can accept it.
-    email: Mapped[str | None]
+    email: Mapped[str | None] = mapped_column(index=True)
     # "expired" is not stored; it follows from `expires_at`.
     state: Mapped[InvitationState] = mapped_column(String, default="pending")
     created_at: Mapped[datetime]

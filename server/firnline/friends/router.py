@@ -3,10 +3,10 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 from starlette.convertors import PathConvertor, register_url_convertor
 
-from firnline.auth.dependencies import BearerCredentials, CurrentUser, LockedUser
-from firnline.auth.sessions import authenticate_token
+from firnline.auth.dependencies import CurrentUser, CurrentUserId, LockedUser
 from firnline.dependencies import AppSettings, CurrentAppContext, DatabaseSession
 from firnline.friends import friendships, invitations, landing_page, stats
+from firnline.friends.jobs import SendInvitationJob
 from firnline.friends.models import Invitation
 from firnline.friends.schemas import (
     FriendResponse,
@@ -14,6 +14,7 @@ from firnline.friends.schemas import (
     InvitationCreate,
     InvitationResponse,
 )
+from firnline.jobs.outbox import enqueue_job
 from firnline.rate_limits import limits
 from firnline.rate_limits.dependencies import ClientIp, RequestRateLimiter, commit_attempts
 from firnline.rate_limits.limiter import RateLimiter
@@ -43,11 +44,9 @@ def serialize_invitation(invitation: Invitation, settings: Settings) -> Invitati
 
 
 async def limit_code_lookups(
-    context: CurrentAppContext, credentials: BearerCredentials, client_ip: ClientIp
+    context: CurrentAppContext, user_id: CurrentUserId, client_ip: ClientIp
 ) -> None:
     def count_attempts(limiter: RateLimiter) -> None:
-        token = credentials.credentials
-        user_id = authenticate_token(limiter.db_session, context.settings, token).user_id
         limiter.count_attempt(limits.CODE_LOOKUP_PER_IP, client_ip)
         limiter.count_attempt(limits.CODE_LOOKUP_PER_USER, str(user_id))
 
@@ -75,7 +74,9 @@ def create_invitation(
     limiter.count_attempt(limits.INVITATION_PER_USER, str(user.id))
     if email is not None:
         limiter.count_attempt(limits.INVITATION_PER_USER_AND_EMAIL, str(user.id), email)
-    invitation = invitations.create_invitation(db_session, settings, user, email)
+    invitation = invitations.create_invitation(db_session, user, email)
+    if email is not None:
+        enqueue_job(db_session, SendInvitationJob(code=invitation.code))
     return serialize_invitation(invitation, settings)
 
 

@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from firnline.errors import ApiError
+from firnline.locks import delete_unlocked_rows
 from firnline.rate_limits.limits import RateLimit
 from firnline.rate_limits.models import RateLimitCounter
 from firnline.settings import Settings
@@ -44,9 +45,14 @@ class RateLimiter:
         next_expiry = case((is_expired, window_end), else_=RateLimitCounter.expires_at)
         attempt_count, expires_at = self.db_session.execute(
             insert(RateLimitCounter)
-            .values(key_hash=self.hash_key(limit, subject), attempt_count=1, expires_at=window_end)
+            .values(
+                limit_name=limit.name,
+                subject_hashes=self.hash_subject(subject),
+                attempt_count=1,
+                expires_at=window_end,
+            )
             .on_conflict_do_update(
-                index_elements=[RateLimitCounter.key_hash],
+                index_elements=[RateLimitCounter.limit_name, RateLimitCounter.subject_hashes],
                 set_={"attempt_count": next_count, "expires_at": next_expiry},
             )
             .returning(RateLimitCounter.attempt_count, RateLimitCounter.expires_at)
@@ -55,9 +61,20 @@ class RateLimiter:
             raise RateLimitError(limit, retry_after=expires_at - now)
 
     def reset_attempts(self, limit: RateLimit, *subject: str) -> None:
-        key_hash = self.hash_key(limit, subject)
-        self.db_session.execute(delete(RateLimitCounter).filter_by(key_hash=key_hash))
+        self.db_session.execute(
+            delete(RateLimitCounter).filter_by(
+                limit_name=limit.name, subject_hashes=self.hash_subject(subject)
+            )
+        )
 
-    def hash_key(self, limit: RateLimit, subject: tuple[str, ...]) -> bytes:
+    def delete_counters(self, *subject_parts: str) -> None:
+        """Deletes the counters of every limit whose subject contains one of `subject_parts`."""
+        has_part = RateLimitCounter.subject_hashes.overlap(self.hash_subject(subject_parts))
+        delete_unlocked_rows(self.db_session, RateLimitCounter, has_part)
+
+    def hash_subject(self, subject: tuple[str, ...]) -> tuple[bytes, ...]:
         secret_key = self.settings.secret_key.get_secret_value().encode()
-        return hmac.digest(secret_key, "\n".join((limit.name, *subject)).encode(), "sha256")
+        # The key also signs session tokens; the prefix keeps a hash from being such a signature.
+        return tuple(
+            hmac.digest(secret_key, f"rate_limit:{part}".encode(), "sha256") for part in subject
+        )

@@ -1,5 +1,7 @@
 from datetime import datetime
 
+from sqlalchemy import LargeBinary
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from firnline.database import Base
@@ -8,7 +10,10 @@ from firnline.database import Base
 class RateLimitCounter(Base):
     __tablename__ = "rate_limit_counters"
 
-    # HMAC of the limit's name and subject, so the table holds no address or user id.
-    key_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    limit_name: Mapped[str] = mapped_column(primary_key=True)
+    # One HMAC per part of the subject, so the table holds no address or user id.
+    subject_hashes: Mapped[tuple[bytes, ...]] = mapped_column(
+        ARRAY(LargeBinary, as_tuple=True), primary_key=True
+    )
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime]

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from firnline.auth.dependencies import CurrentUser, LockedUser
 from firnline.dependencies import AppSettings, DatabaseSession
-from firnline.users import service
+from firnline.users import deletion, service
 from firnline.users.schemas import ProfileResponse, ProfileUpdate
 
 router = APIRouter(prefix="/me", tags=["users"])
@@ -23,4 +23,4 @@ def update_profile(
 
 @router.delete("", status_code=204)
 def delete_account(user: LockedUser, db_session: DatabaseSession, settings: AppSettings) -> None:
-    service.delete_account(db_session, settings, user)
+    deletion.delete_account(db_session, settings, user)

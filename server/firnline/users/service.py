@@ -2,12 +2,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from firnline.events.publisher import publish_event
-from firnline.files.jobs import DeleteDirectoryJob
-from firnline.files.keys import get_user_directory_key
 from firnline.friends.events import publish_to_friends
-from firnline.jobs.outbox import enqueue_job
-from firnline.mail.service import enqueue_mail
-from firnline.settings import Settings
 from firnline.users.models import User
 from firnline.users.schemas import ProfileUpdate
 
@@ -23,12 +18,3 @@ def update_profile(db_session: Session, user: User, update: ProfileUpdate) -> No
     publish_event(db_session, user.id, "profile")
     if user.display_name != previous_display_name:
         publish_to_friends(db_session, user.id)
-
-
-def delete_account(db_session: Session, settings: Settings, user: User) -> None:
-    """The database cascades the deletion to every row that refers to `user`."""
-    publish_to_friends(db_session, user.id)
-    publish_event(db_session, user.id, "profile")
-    enqueue_job(db_session, DeleteDirectoryJob(directory_key=get_user_directory_key(user.id)))
-    enqueue_mail(db_session, settings, "account_deleted.jinja", to=user.email, language=user.locale)
-    db_session.delete(user)

@@ -48,8 +48,11 @@ def upgrade() -> None:
     op.create_index(op.f("ix_password_reset_tokens_user_id"), "password_reset_tokens", ["user_id"])
     op.create_table(
         "rate_limit_counters",
-        sa.Column("key_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("limit_name", sa.String(), nullable=False),
+        sa.Column("subject_hashes", sa.ARRAY(sa.LargeBinary()), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
+        sa.PrimaryKeyConstraint(
+            "limit_name", "subject_hashes", name=op.f("pk_rate_limit_counters")
+        ),
     )

@@ -40,3 +40,4 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("pk_invitations")),
     )
     op.create_index(op.f("ix_invitations_from_user_id"), "invitations", ["from_user_id"])
+    op.create_index(op.f("ix_invitations_email"), "invitations", ["email"])

@@ -13,6 +13,7 @@ from firnline.billing.jobs import EnqueueSubscriptionRefreshesJob
 from firnline.billing.models import Subscription
 from firnline.billing.service import get_entitlement
 from firnline.billing.store_verifier import create_purchase_verifier
+from firnline.billing.verifier import StoreUnavailableError
 from firnline.events.publisher import EVENT_CHANNEL
 from firnline.jobs.outbox import enqueue_job
 from firnline.main import create_app
@@ -213,3 +214,19 @@ def test_changed_status_publishes_an_event(subscriber, store, refresh_after, dat
 
         events = list(connection.notifies(timeout=10, stop_after=1))
     assert [event.payload for event in events] == [f"{subscriber.id}:entitlement"]
+
+
+def test_no_database_connection_is_held_while_the_store_is_called(client, user, services):
+    pool = client.app.state.context.session_factory().get_bind().pool
+    connection_counts = []
+
+    def count_connections_and_fail(_store, _purchase_token):
+        connection_counts.append(pool.checkedout())
+        raise StoreUnavailableError
+
+    services.purchase_verifier.verify_purchase = count_connections_and_fail
+    purchase = {"store": "google", "purchaseToken": "token"}
+
+    client.post("/me/purchases", headers=user.headers, json=purchase)
+
+    assert connection_counts == [0]

@@ -13,6 +13,14 @@ def test_invitation_is_mailed_in_the_language_of_the_sender(client, create_user,
     assert get_mail_link(message) == f"https://testserver/invite/{code}"
 
 
+def test_revoked_invitation_is_not_mailed(client, user, deliver_mails):
+    code = create_code(client, user, email="friend@example.com")
+
+    client.delete(f"/invitations/{code}", headers=user.headers)
+
+    assert deliver_mails() == []
+
+
 def test_invalid_email_creates_no_invitation(client, user):
     body = {"email": "friend@example.com\nBcc: other@example.com"}
 

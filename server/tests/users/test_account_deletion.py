@@ -3,10 +3,13 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import MetaData, Text, func, or_, select
 
-from tests.auth.browser import get_password_hash, request_code, submit_form
+from firnline.auth.password_reset import send_reset_link
+from firnline.rate_limits.models import RateLimitCounter
+from firnline.users.models import User
+from tests.auth.browser import get_password_hash, request_code, submit_credentials, submit_form
 from tests.days.factories import build_day, build_track, save_day, upload_track
-from tests.friends.actions import add_friend, list_friend_names
-from tests.planned_routes.test_planned_routes import build_route
+from tests.friends.actions import accept_code, add_friend, create_code, list_friend_names
+from tests.planned_routes.factories import build_route
 
 
 @pytest.fixture
@@ -22,6 +25,7 @@ def create_populated_user(client, create_user, services, run_jobs):
         services.purchase_verifier.set_status(purchase["purchaseToken"])
         client.post("/me/purchases", headers=user.headers, json=purchase)
         add_friend(client, user, create_user())
+        create_code(client, create_user(), email=user.email)
         request_code(client, user.email)
         submit_form(client, "/auth/forgot-password", email=user.email)
         run_jobs()
@@ -70,6 +74,45 @@ def test_deletion_leaves_no_row_in_any_table(
     run_jobs()
 
     assert find_tables_with_user(user) == set()
+
+
+def test_deletion_leaves_only_the_rate_limit_counters_per_ip(client, user, session_factory):
+    create_code(client, user, email="invited@example.com")
+    accept_code(client, user, "ABCDEFGH")
+    submit_credentials(client, user.email, "wrong")
+    submit_form(client, "/auth/forgot-password", email=user.email)
+
+    client.delete("/me", headers=user.headers)
+
+    with session_factory() as db_session:
+        assert sorted(db_session.scalars(select(RateLimitCounter.limit_name))) == [
+            "account_mail_per_ip",
+            "code_lookup_per_ip",
+            "sign_in_per_ip",
+        ]
+
+
+def test_deletion_discards_queued_mails_to_and_from_the_user(
+    client, create_user, user, session_factory, settings, deliver_mails
+):
+    create_code(client, user, email="invited@example.com")
+    create_code(client, create_user(), email=user.email)
+    with session_factory.begin() as db_session:
+        send_reset_link(db_session, settings, db_session.get(User, user.id), "reset_password.jinja")
+
+    client.delete("/me", headers=user.headers)
+
+    [message] = deliver_mails()
+    assert "deleted" in message.subject
+
+
+def test_deletion_keeps_queued_mails_to_other_users(client, create_user, deliver_mails):
+    users = [create_user(), create_user()]
+
+    for user in users:
+        client.delete("/me", headers=user.headers)
+
+    assert [message.to for message in deliver_mails()] == [user.email for user in users]
 
 
 def test_deletion_removes_only_the_files_of_that_user(
