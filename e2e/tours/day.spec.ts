@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { refuseRequests } from '../support/refuseRequests';
 import { seedSingleDay } from '../support/seededDay';
 
 test('Day summary, Run detail and edits @check-12', async ({ openPhone, user }) => {
@@ -49,6 +50,18 @@ test('Day states @check-12', async ({ phone, user }) => {
   await phone.pressButton(t('run.showDay'));
   await expect(phone.getText(t('day.track.offline'))).toBeVisible();
   await phone.captureScreen('day-summary-offline');
+
+  await refuseRequests(page, '/days/*', 413, 'body_too_large');
+  await phone.pressButton(t('day.rename'));
+  await page.getByRole('textbox').fill('Powder day');
+  await phone.pressButton(t('common.save'));
+  await expect(phone.getText(t('logbook.backupRefused.tooLarge'))).toBeVisible();
+  await phone.captureScreen('day-summary-refused');
+
+  await phone.pressButton(t('common.back'));
+  await phone.openTab('logbook');
+  await expect(phone.getText(t('logbook.backupRefused.tooLarge'))).toBeVisible();
+  await phone.captureScreen('logbook-refused');
 
   await phone.restartApp('/days/unknown');
   await expect(phone.getText(t('day.deleted'))).toBeVisible();

@@ -2,6 +2,7 @@ import { expect, test } from '../support/fixtures';
 import { countRenderedFeatures } from '../support/map';
 import type { Phone } from '../support/phone';
 import { grantPro } from '../support/pro';
+import { refuseRequests } from '../support/refuseRequests';
 import { fetchFeatureCoordinate } from '../support/resort';
 
 const FEATURE_NAMES = { piste: 'Golden Larch', lift: 'Saddle Express', hut: 'Larch Lodge' };
@@ -80,4 +81,21 @@ test('Map without a position or an area @check-12', async ({ openPhone, user }) 
   await phone.restartApp();
   await expect(phone.getText(t('map.noAreaTitle'))).toBeVisible();
   await phone.captureScreen('map-no-area');
+});
+
+test('Map that cannot be loaded @check-12', async ({ openPhone, user }) => {
+  const phone = await openPhone({ user, devSettings: { isAirplaneMode: true } });
+  const { page, t } = phone;
+  await expect(phone.getText(t('map.noCachedAreaTitle'))).toBeVisible();
+  await phone.captureScreen('map-no-cached-area');
+
+  await page.route('**/features*', (route) => route.abort());
+  await phone.setDevSettings({ isAirplaneMode: false });
+  await expect(phone.getText(t('map.featuresOffline'))).toBeVisible();
+  await phone.captureScreen('map-features-offline');
+
+  await refuseRequests(page, '/areas/*/features*', 500, 'internal_server_error');
+  await phone.pressButton(t('common.retry'));
+  await expect(phone.getText(t('errors.server'))).toBeVisible();
+  await phone.captureScreen('map-features-error');
 });

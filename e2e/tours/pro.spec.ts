@@ -36,7 +36,12 @@ test('Offline maps @check-12', async ({ openPhone, user }) => {
   await expect(phone.getText(/MB/)).toBeVisible();
   await phone.captureScreen('offline-maps-estimate');
 
+  await phone.setDevSettings({ isAirplaneMode: true });
   await phone.pressButton(t('offlineMaps.startDownload'));
+  await expect(phone.getText(t('offlineMaps.queuedOffline'))).toBeVisible();
+  await phone.captureScreen('offline-maps-queued');
+
+  await phone.setDevSettings({ isAirplaneMode: false });
   await expect(page.getByRole('progressbar', { name: 'Mount Firn' })).toHaveAttribute(
     'aria-valuenow',
     /\d\d/,

@@ -5,8 +5,9 @@ import { StyleSheet, TextInput } from 'react-native';
 import { Icon } from '@ui/components/Icon';
 import { IconButton } from '@ui/components/IconButton';
 import { Row } from '@ui/components/Layout';
+import { TEXT_INPUT_STYLE } from '@ui/components/TextField';
 import { useColors } from '@ui/theme';
-import { fontFamilies, radii, spacing, touchTargets, typography } from '@ui/tokens';
+import { radii, spacing } from '@ui/tokens';
 
 /** The server's limit for `query`. */
 const MAX_QUERY_LENGTH = 100;
@@ -37,7 +38,7 @@ export function SearchField({ text, onChangeText }: SearchFieldProps): ReactNode
         maxLength={MAX_QUERY_LENGTH}
         value={text}
         onChangeText={onChangeText}
-        style={[styles.input, { color: colors.textPrimary }]}
+        style={[TEXT_INPUT_STYLE, { color: colors.textPrimary }]}
       />
       {text !== '' && (
         <IconButton
@@ -57,14 +58,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 2,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: touchTargets.standard,
-    fontFamily: fontFamilies.regular,
-    fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

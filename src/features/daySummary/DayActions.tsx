@@ -7,7 +7,7 @@ import { ConfirmDialog } from '@features/common/dialogs/ConfirmDialog';
 import { MenuButton } from '@features/common/MenuButton';
 import { navigateBack } from '@features/common/navigateBack';
 import { useExportDay } from '@features/export/useExportDay';
-import { getDayTitle } from '@features/logbook/getDayTitle';
+import { getDayTitle } from '@features/logbook/dayLabels';
 import { IconButton } from '@ui/components/IconButton';
 import { Row } from '@ui/components/Layout';
 

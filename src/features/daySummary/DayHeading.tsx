@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getStartDate } from '@core/season/seasonDays';
 import { BackupLabel } from '@features/common/BackupLabel';
 import { useFormatter } from '@features/common/useFormatter';
-import { getDayTitle } from '@features/logbook/getDayTitle';
+import { getDaySubtitle, getDayTitle } from '@features/logbook/dayLabels';
 import { AppText } from '@ui/components/AppText';
 import { IconButton } from '@ui/components/IconButton';
 import { Row } from '@ui/components/Layout';
@@ -37,7 +37,7 @@ export function DayHeading(): ReactNode {
       </Row>
       <Row style={styles.details}>
         <AppText variant="secondary" color="textSecondary">
-          {day.areaName && day.areaName !== title ? `${date} · ${day.areaName}` : date}
+          {getDaySubtitle(day, date)}
         </AppText>
         {backupState !== 'refused' && (
           <BackupLabel

@@ -9,6 +9,7 @@ import { DayHeading } from './DayHeading';
 import { DayStats } from './DayStats';
 import { DayTimeline } from './DayTimeline';
 import { NotCountedBanner } from './edits/NotCountedBanner';
+import { TrimSuggestionBanner } from './edits/TrimSuggestionBanner';
 import { createCursorStore } from './openedDay/cursorStore';
 import { getTrackBounds, toMapLine } from './openedDay/mapLines';
 import { useOpenedDay } from './openedDay/openedDayContext';
@@ -47,6 +48,7 @@ export function DaySummaryScreen(): ReactNode {
       <BackupRefusal />
       <DayStats totals={analysis} />
       <DayTimeline cursorStore={cursorStore} />
+      <TrimSuggestionBanner />
       <NotCountedBanner />
       <RunList />
     </TrackScaffold>

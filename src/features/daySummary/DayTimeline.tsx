@@ -22,6 +22,8 @@ import { useOpenedDay } from './openedDay/openedDayContext';
 import { TrackLoadState } from './openedDay/TrackLoadState';
 
 const LEGEND_KINDS: IntervalKind[] = ['run', 'lift', 'stationary', 'vehicle', 'signalGap'];
+/** A shorter duration would be formatted as 0 min. */
+const MIN_LEGEND_DURATION_SEC = 30;
 
 interface AltitudeCursorProps {
   view: TrackView;
@@ -66,7 +68,7 @@ function DurationLegend({ intervals }: { intervals: readonly TrackInterval[] }):
   const durationsSec = getDurationSecByKind(intervals);
   return (
     <Row style={styles.legend}>
-      {LEGEND_KINDS.filter((kind) => durationsSec[kind] > 0).map((kind) => (
+      {LEGEND_KINDS.filter((kind) => durationsSec[kind] >= MIN_LEGEND_DURATION_SEC).map((kind) => (
         <Row key={kind} gap="xs">
           <View
             style={[

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_TITLE_LENGTH } from '@core/day/title';
 import { useAccount } from '@features/common/appContext';
 import { TextPromptDialog } from '@features/common/dialogs/TextPromptDialog';
-import { getDayTitle } from '@features/logbook/getDayTitle';
+import { getDayTitle } from '@features/logbook/dayLabels';
 
 import { useOpenedDay } from './openedDay/openedDayContext';
 

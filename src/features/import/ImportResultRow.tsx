@@ -15,7 +15,7 @@ import { useAccount } from '@features/common/appContext';
 import { IconThumbnail } from '@features/common/IconThumbnail';
 import { useFormatter } from '@features/common/useFormatter';
 import { DayThumbnail } from '@features/logbook/DayThumbnail';
-import { getDayTitle } from '@features/logbook/getDayTitle';
+import { getDayTitle } from '@features/logbook/dayLabels';
 import type { ImportResult } from '@state/importFile';
 import { AppText } from '@ui/components/AppText';
 import type { IconName } from '@ui/components/Icon';

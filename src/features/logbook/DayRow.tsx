@@ -11,8 +11,8 @@ import { AppText } from '@ui/components/AppText';
 import { Icon } from '@ui/components/Icon';
 import { ListRow } from '@ui/components/ListRow';
 
+import { getDaySubtitle, getDayTitle } from './dayLabels';
 import { DayThumbnail } from './DayThumbnail';
-import { getDayTitle } from './getDayTitle';
 
 export const DayRow = memo(function DayRow({ day }: { day: DaySummary }): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ export const DayRow = memo(function DayRow({ day }: { day: DaySummary }): ReactN
     >
       <AppText variant="secondaryStrong">{figures.join(' · ')}</AppText>
       <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
-        {day.areaName ? `${date} · ${day.areaName}` : date}
+        {getDaySubtitle(day, date)}
       </AppText>
       {backup.state === 'refused' && (
         <AppText variant="captionStrong" color="error">

@@ -19,7 +19,7 @@ export function BenefitList(): ReactNode {
     Boolean(layers?.satellite),
   );
   return (
-    <Column justify="space-evenly" style={{ flexGrow: 1 }}>
+    <Column justify="center" style={{ flexGrow: 1 }}>
       {BENEFITS.filter(({ name }) => name !== 'satellite' || hasSatellite).map(({ name, icon }) => (
         <ListRow
           key={name}

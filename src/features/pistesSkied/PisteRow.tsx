@@ -7,6 +7,11 @@ import { getFeatureName, getFeatureTypeLabel } from '@features/common/featureLab
 import { FeatureBadge } from '@ui/components/FeatureBadge';
 import { ListRow } from '@ui/components/ListRow';
 
+export function getPisteProperties(piste: Piste): Piste & { kind: 'piste'; isUngroomed: boolean } {
+  const isUngroomed = piste.parts.every(({ properties }) => properties.isUngroomed);
+  return { ...piste, kind: 'piste', isUngroomed };
+}
+
 interface PisteRowProps {
   piste: Piste;
   convention: DifficultyConvention;
@@ -16,8 +21,7 @@ interface PisteRowProps {
 
 export function PisteRow({ piste, convention, ...rowProps }: PisteRowProps): ReactNode {
   const { t } = useTranslation();
-  const isUngroomed = piste.parts.every(({ properties }) => properties.isUngroomed);
-  const feature = { ...piste, kind: 'piste', isUngroomed } as const;
+  const feature = getPisteProperties(piste);
   return (
     <ListRow
       title={getFeatureName(feature, t)}

@@ -10,15 +10,12 @@ import { Screen, ScreenScrollView } from '@features/common/Screen';
 import { MapScaffold } from '@features/skiMap/MapScaffold';
 import { AppText } from '@ui/components/AppText';
 import { Banner } from '@ui/components/Banner';
-import { ListCard } from '@ui/components/Card';
-import { IconButton } from '@ui/components/IconButton';
 import { Column } from '@ui/components/Layout';
 import { ProgressBar } from '@ui/components/ProgressBar';
 import { SegmentedControl } from '@ui/components/SegmentedControl';
-import { shadows } from '@ui/tokens';
 
-import { PisteRow } from './PisteRow';
 import { RemainingPisteList } from './RemainingPisteList';
+import { SelectedPisteChip } from './SelectedPisteChip';
 import { usePisteMap } from './usePisteMap';
 import { usePisteProgress } from './usePisteProgress';
 
@@ -74,19 +71,11 @@ export function PistesSkiedScreen(): ReactNode {
         <>
           <MapBackButton />
           {area && selectedPiste && (
-            <ListCard style={{ flex: 1, paddingRight: 0, boxShadow: shadows.control }}>
-              <PisteRow
-                piste={selectedPiste}
-                convention={area.difficultyConvention}
-                actions={
-                  <IconButton
-                    icon="close"
-                    label={t('common.close')}
-                    onPress={() => selectPiste(undefined)}
-                  />
-                }
-              />
-            </ListCard>
+            <SelectedPisteChip
+              piste={selectedPiste}
+              convention={area.difficultyConvention}
+              onClose={() => selectPiste(undefined)}
+            />
           )}
         </>
       }

@@ -37,6 +37,10 @@ export function ProblemBanner({ problem, onFinish }: ProblemBannerProps): ReactN
       return <Banner tone="warning" message={message} />;
     case 'foregroundOnly':
       return <Banner tone="warning" message={message} action={settingsAction} />;
+    case 'earlierDay':
+      return <Banner tone="warning" message={message} action={finishAction} />;
+    case 'sessionExpired':
+      return <Banner message={message} />;
     case 'interrupted':
       return <Banner message={message} action={finishAction} />;
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { ActiveDay } from '@core/day/types';
 import { useAccount } from '@features/common/appContext';
 import { AppText } from '@ui/components/AppText';
 import { Icon } from '@ui/components/Icon';
@@ -16,32 +17,34 @@ import { RecordingStateLabel } from './RecordingStateLabel';
 import { RecordingTimer } from './RecordingTimer';
 import { useRecordingProblem } from './useRecordingProblem';
 
-/** Leads back to the active day from any tab. */
-export function RecordingBar(): ReactNode {
+function ActiveDayBar({ day }: { day: ActiveDay }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const day = useStore(useAccount().activeDayStore, (state) => state.activeDay);
-  const problem = useRecordingProblem();
+  const problem = useRecordingProblem(day);
   return (
-    day && (
-      <Touchable
-        accessibilityHint={t('recording.open')}
-        onPress={() => router.navigate('/recording')}
-        style={[styles.bar, { backgroundColor: colors.inverseSurface }]}
-      >
-        <Column fill>
-          <RecordingStateLabel state={day.state} />
-          {problem && (
-            <AppText variant="secondary" color="inverseAccent">
-              {t(`recording.problem.${problem}.title`)}
-            </AppText>
-          )}
-        </Column>
-        <RecordingTimer day={day} color="onInverse" />
-        <Icon name="chevron-up" color="onInverseSecondary" />
-      </Touchable>
-    )
+    <Touchable
+      accessibilityHint={t('recording.open')}
+      onPress={() => router.navigate('/recording')}
+      style={[styles.bar, { backgroundColor: colors.inverseSurface }]}
+    >
+      <Column fill>
+        <RecordingStateLabel state={day.state} />
+        {problem && (
+          <AppText variant="secondary" color="inverseAccent">
+            {t(`recording.problem.${problem}.title`)}
+          </AppText>
+        )}
+      </Column>
+      <RecordingTimer day={day} color="onInverse" />
+      <Icon name="chevron-up" color="onInverseSecondary" />
+    </Touchable>
   );
+}
+
+/** Leads back to the active day from any tab. */
+export function RecordingBar(): ReactNode {
+  const day = useStore(useAccount().activeDayStore, (state) => state.activeDay);
+  return day && <ActiveDayBar day={day} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { MS_PER_DAY, MS_PER_MINUTE } from '@core/time/constants';
+import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from '@core/time/constants';
 import { createTestPhone, launchSignedIn } from '@test/createTestPhone';
 import { FakeMapView } from '@test/fakes/FakeMapView';
 import {
@@ -164,6 +164,25 @@ test('a relaunch the next morning offers Finish, which ends the day at its last 
   await findDaySummary();
 
   expect(account.daysStore.getState().days).toMatchObject([{ endedAt: POINTS.at(-1)?.t }]);
+});
+
+test('a day paused overnight advises finishing it instead of resuming', async () => {
+  const { services } = await renderRecording();
+  await pressButton('Pause');
+
+  services.clock.advanceTime(MS_PER_DAY);
+  await act(() => advanceTime(services, MS_PER_SECOND));
+
+  expect(screen.getByText(/^Started on an earlier day\./)).toBeOnTheScreen();
+});
+
+test('a 401 is explained while the recording continues', async () => {
+  const { server, account } = await renderRecording();
+  server.sessions.clear();
+
+  await act(() => account.syncStore.getState().syncNow());
+
+  expect(screen.getByText(/^You were signed out\./)).toBeOnTheScreen();
 });
 
 test('after a 401 the recording continues, and Sign-in follows Stop', async () => {

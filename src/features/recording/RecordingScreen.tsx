@@ -22,7 +22,7 @@ function ActiveDayView({ day }: { day: ActiveDay }): ReactNode {
   const { liveTrackStore } = useRecordingStore();
   const isVisible = useIsVisible();
   const areaMap = useRecordingAreaMap();
-  const problem = useRecordingProblem();
+  const problem = useRecordingProblem(day);
   const stopAction = useStopRecording();
   const isRecording = day.state === 'recording';
 

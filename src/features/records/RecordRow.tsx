@@ -5,7 +5,7 @@ import type { DayHeader } from '@core/day/types';
 import type { Quantity } from '@core/format/quantityFormatter';
 import { getStartDate } from '@core/season/seasonDays';
 import { useFormatter } from '@features/common/useFormatter';
-import { getDayTitle } from '@features/logbook/getDayTitle';
+import { getDayTitle } from '@features/logbook/dayLabels';
 import { AppText } from '@ui/components/AppText';
 import type { IconName } from '@ui/components/Icon';
 import { IconBadge } from '@ui/components/IconBadge';

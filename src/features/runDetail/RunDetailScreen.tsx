@@ -7,7 +7,7 @@ import { Screen, ScreenScrollView } from '@features/common/Screen';
 import { useOpenedDay } from '@features/daySummary/openedDay/openedDayContext';
 import { TrackLoadState } from '@features/daySummary/openedDay/TrackLoadState';
 import { TrackScaffold } from '@features/daySummary/openedDay/TrackScaffold';
-import { getDayTitle } from '@features/logbook/getDayTitle';
+import { getDayTitle } from '@features/logbook/dayLabels';
 import { Button } from '@ui/components/Button';
 import { EmptyState } from '@ui/components/EmptyState';
 

@@ -19,7 +19,7 @@ function PisteChip({ piste }: { piste: PisteLabel }): ReactNode {
   const { t } = useTranslation();
   const feature = { ...piste, kind: 'piste' } as const;
   return (
-    <Row accessible gap="sm">
+    <Row accessible gap="xs">
       <PisteBadge piste={piste} />
       <View>
         <AppText variant="secondaryStrong">{getFeatureName(feature, t)}</AppText>
@@ -91,5 +91,5 @@ export function RunHeading({ run }: { run: Run }): ReactNode {
 
 const styles = StyleSheet.create({
   pisteRow: { marginHorizontal: -spacing.lg },
-  pistes: { minHeight: 36, alignItems: 'center', gap: spacing.lg, paddingHorizontal: spacing.lg },
+  pistes: { minHeight: 36, alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { SkiArea } from '@core/area/types';
 import { findToday } from '@core/weather/forecastDays';
@@ -12,7 +11,6 @@ import { SummaryCard } from '@ui/components/Card';
 import { Column, Row } from '@ui/components/Layout';
 import { Stat, StatGrid } from '@ui/components/Stat';
 import { useIsCompact } from '@ui/theme';
-import { spacing } from '@ui/tokens';
 
 import { WeatherIcon } from './WeatherIcon';
 import { formatOptional, getConditionLabel } from './weatherLabels';
@@ -35,9 +33,9 @@ export function CurrentConditionsCard({ forecast, area }: CurrentConditionsCardP
 
   return (
     <SummaryCard>
-      <Row>
+      <Row gap="xl">
         {levels.map(({ name, elevM, temperatureC }) => (
-          <Column key={name} style={styles.level}>
+          <Column key={name}>
             <Stat
               isInverse
               size="headline"
@@ -51,7 +49,13 @@ export function CurrentConditionsCard({ forecast, area }: CurrentConditionsCardP
             )}
           </Column>
         ))}
-        <Column fill accessible role="img" aria-label={getConditionLabel(current.weatherCode, t)}>
+        <Column
+          fill
+          align="flex-end"
+          accessible
+          role="img"
+          aria-label={getConditionLabel(current.weatherCode, t)}
+        >
           <WeatherIcon weatherCode={current.weatherCode} size={iconSize} color="inverseSecondary" />
         </Column>
       </Row>
@@ -76,5 +80,3 @@ export function CurrentConditionsCard({ forecast, area }: CurrentConditionsCardP
     </SummaryCard>
   );
 }
-
-const styles = StyleSheet.create({ level: { minWidth: '33%', paddingRight: spacing.sm } });

@@ -61,6 +61,21 @@ describe('a trim', () => {
     expect(otherDevice.daysStore.getState().days).toMatchObject([{ runCount: 1 }]);
   });
 
+  test('is suggested for a recording that continued for hours after the last run', async () => {
+    const points = buildTrack([
+      ...TWO_RUN_LEGS,
+      buildPause(buildStop({ durationSec: 18 * 3600 })),
+      buildStop(),
+    ]);
+    const { renderDay } = await setUpDay({ points });
+    await renderDay();
+
+    await pressButton('Trim');
+
+    expect(screen.getByText('Not counted: trimmed time')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Runs: 2')).toBeOnTheScreen();
+  });
+
   test('moves by a minute with each step button', async () => {
     const { renderDay } = await setUpDay();
     await renderDay('/trim');

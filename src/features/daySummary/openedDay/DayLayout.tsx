@@ -9,7 +9,7 @@ import { useAccount } from '@features/common/appContext';
 import { ErrorState, LoadingState } from '@features/common/LoadStates';
 import { Screen, ScreenScrollView } from '@features/common/Screen';
 import { DownloadGuard } from '@features/logbook/DownloadGuard';
-import { getDayTitle } from '@features/logbook/getDayTitle';
+import { getDayTitle } from '@features/logbook/dayLabels';
 import { Button } from '@ui/components/Button';
 import { EmptyState } from '@ui/components/EmptyState';
 
