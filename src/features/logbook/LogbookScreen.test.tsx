@@ -1,5 +1,6 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { range } from 'd3-array';
+import { router } from 'expo-router';
 import { RefreshControl } from 'react-native';
 
 import type { Account } from '@state/account';
@@ -60,6 +61,21 @@ describe('list', () => {
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  test('a double tap on a row opens the day once', async () => {
+    const phone = createTestPhone();
+    addServerDay(phone.user, '2027-01-08', { title: 'Powder' });
+    await renderApp('/logbook', phone);
+    const row = await screen.findByRole('button', { name: /Powder/ });
+
+    await act(async () => {
+      fireEvent.press(row);
+      fireEvent.press(row);
+    });
+    await act(async () => router.back());
+
+    expect(screen.getByRole('heading', { name: 'Logbook' })).toBeOnTheScreen();
+  });
+
   test("a row shows its figures in the user's units", async () => {
     const phone = createTestPhone({ units: 'imperial' });
     addServerDay(phone.user, '2027-01-08', {
@@ -96,7 +112,7 @@ describe('backup status', () => {
   test.each([
     ['track_too_large', 'the track is too large'],
     ['invalid_track', 'the track is damaged'],
-    ['unlisted_code', "the server didn’t accept this day"],
+    ['unlisted_code', 'the server didn’t accept this day'],
   ])('a day refused with %s shows the reason', async (code, expectedReason) => {
     const { account, server } = await renderApp('/logbook');
     server.failures.add({ status: 422, code }, { pattern: /^PUT \/days/ });
@@ -123,7 +139,7 @@ describe('first download', () => {
     addServerDay(phone.user, '2027-01-08', { title: 'Powder' });
     phone.server.failures.add('unreachable', { pattern: DOWNLOAD_PATTERN });
     await renderApp('/logbook', phone);
-    expect(await screen.findByText("Your days couldn’t be loaded")).toBeOnTheScreen();
+    expect(await screen.findByText('Your days couldn’t be loaded')).toBeOnTheScreen();
     phone.server.failures.clear();
 
     await userEvent.press(screen.getByRole('button', { name: 'Retry' }));

@@ -4,12 +4,9 @@ import { MS_PER_DAY, MS_PER_MINUTE } from '@core/time/constants';
 import { createTestPhone } from '@test/createTestPhone';
 import { buildArea } from '@test/factories/areas';
 import { FakeTileHost, TILE_HOST_URL } from '@test/fakes/fakeTileHost';
+import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
 import { PACK_AREA } from '@test/setUpOfflinePacks';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function advanceTimers(durationMs = MS_PER_MINUTE) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));

@@ -1,11 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createTestPhone } from '@test/createTestPhone';
+import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** The gated action opens the screen titled "Download an area". */
 async function openPaywallFromGate() {

@@ -18,7 +18,7 @@ import { usePlannerCamera } from './usePlannerCamera';
 import { useRouteNetwork } from './useRouteNetwork';
 
 export const PLANNER_MODES = ['manual', 'search'] as const;
-export type PlannerMode = (typeof PLANNER_MODES)[number];
+type PlannerMode = (typeof PLANNER_MODES)[number];
 
 export interface Planner extends AreaMap {
   isPro: boolean;

@@ -1,17 +1,14 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { LocationAccess } from '@core/recording/access';
 import { createTestPhone } from '@test/createTestPhone';
+import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
 
 function renderWithAccess(access: Partial<LocationAccess>) {
   const phone = createTestPhone();
   Object.assign(phone.services.location.access, access);
   return renderApp('/', phone);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test.each([

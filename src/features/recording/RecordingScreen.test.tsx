@@ -2,8 +2,10 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from '@core/time/constants';
+import type { MapOverlay } from '@services/mapView';
 import { createTestPhone, launchSignedIn } from '@test/createTestPhone';
 import { FakeMapView } from '@test/fakes/FakeMapView';
+import { pressButton } from '@test/pressButton';
 import {
   advanceTime,
   receiveFixes,
@@ -12,13 +14,8 @@ import {
 } from '@test/recordingFixture';
 import { renderApp } from '@test/renderApp';
 import { buildDayPoints } from '@test/syncFixture';
-import type { MapOverlay } from '@services/mapView';
 
 const POINTS = buildDayPoints();
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderRecording() {
   const app = await renderApp('/');
@@ -78,6 +75,33 @@ test('holding Stop for 800 ms replaces the screen with the day summary', async (
   await act(async () => router.back());
 
   expect(screen.getByRole('button', { name: 'Record' })).toBeOnTheScreen();
+});
+
+test('a day that is saved after Minimize leaves the tabs open', async () => {
+  const { services } = await renderRecording();
+  await act(() => receiveFixes(services, POINTS));
+  jest
+    .spyOn(services.location, 'stopFeed')
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 5000)));
+
+  await holdStop();
+  await pressButton('Minimize');
+  await act(() => advanceTime(services, 6000));
+
+  expect(await screen.findByRole('button', { name: 'Record' })).toBeOnTheScreen();
+});
+
+test('finishing a day stops following an unsaved route', async () => {
+  const { services, account } = await renderRecording();
+  const { followedRouteStore } = account;
+  const route = { areaId: 'area', name: 'To the lodge', steps: [] };
+  await act(() => followedRouteStore.getState().setFollowedRoute(route));
+  await act(() => receiveFixes(services, POINTS));
+
+  await holdStop();
+  await findDaySummary();
+
+  expect(followedRouteStore.getState().route).toBeNull();
 });
 
 test('a day with one point is discarded with a notice', async () => {
