@@ -17,7 +17,8 @@ class ServerTimeMiddleware:
     """Adds the time in Unix milliseconds to every response.
 
     The app corrects its clock from the header, and treats a response without it as coming from a
-    proxy or captive portal.
+    proxy or captive portal. Cache-Control defaults to no-store: a phone's HTTP cache would keep
+    private data on disk, and could replay a response with an outdated time.
     """
 
     def __init__(self, app: ASGIApp) -> None:
@@ -27,7 +28,9 @@ class ServerTimeMiddleware:
         async def send_with_header(message: Message) -> None:
             if message["type"] == "http.response.start":
                 now_ms = serialize_timestamp(datetime.now(UTC))
-                MutableHeaders(scope=message)[SERVER_TIME_HEADER] = str(now_ms)
+                headers = MutableHeaders(scope=message)
+                headers[SERVER_TIME_HEADER] = str(now_ms)
+                headers.setdefault("Cache-Control", "no-store")
             await send(message)
 
         await self.app(scope, receive, send_with_header)

@@ -14,6 +14,10 @@ def test_health_reports_ok(client):
     assert client.get("/health").json() == {"status": "ok"}
 
 
+def test_response_is_not_cacheable_by_default(client):
+    assert client.get("/health").headers["Cache-Control"] == "no-store"
+
+
 def test_error_response_carries_the_server_time(client):
     response = client.get("/unknown")
 

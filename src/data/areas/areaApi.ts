@@ -3,13 +3,23 @@
  * result types of openapi-fetch widen tuples to arrays.
  */
 import type { AreaMatch, MapFeature, SkiArea } from '@core/area/types';
+import { ServerUnreachableError } from '@core/errors/requestErrors';
 import { type ApiClient, type ApiSchemas, unwrapResponse } from '@data/api/client';
 import type { operations } from '@data/api/schema.generated';
 
 export type AreaFilter = NonNullable<operations['find_areas']['parameters']['query']>;
 
+/** On Android, a connection that fails during the body yields truncated text instead of an error. */
+function parseJsonBody<Body>(text: string): Body {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new ServerUnreachableError(error);
+  }
+}
+
 export async function fetchAreaMatches(api: ApiClient, filter: AreaFilter): Promise<AreaMatch[]> {
-  const matches: ApiSchemas['AreaMatchResponse'][] = JSON.parse(
+  const matches: ApiSchemas['AreaMatchResponse'][] = parseJsonBody(
     await unwrapResponse(api.GET('/areas', { params: { query: filter }, parseAs: 'text' })),
   );
   return matches;
@@ -17,7 +27,7 @@ export async function fetchAreaMatches(api: ApiClient, filter: AreaFilter): Prom
 
 export async function fetchArea(api: ApiClient, areaId: string): Promise<SkiArea> {
   const params = { path: { area_id: areaId } };
-  const area: ApiSchemas['AreaResponse'] = JSON.parse(
+  const area: ApiSchemas['AreaResponse'] = parseJsonBody(
     await unwrapResponse(api.GET('/areas/{area_id}', { params, parseAs: 'text' })),
   );
   return area;
@@ -29,6 +39,6 @@ export function fetchFeaturesGeoJson(api: ApiClient, areaId: string): Promise<st
 }
 
 export function parseFeatures(geojson: string): MapFeature[] {
-  const collection: ApiSchemas['FeatureCollectionResponse'] = JSON.parse(geojson);
+  const collection: ApiSchemas['FeatureCollectionResponse'] = parseJsonBody(geojson);
   return collection.features;
 }

@@ -33,8 +33,10 @@ export async function fetchFile(
   url: string,
 ): Promise<ArrayBuffer | null> {
   const requestSignal = AbortSignal.any([signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]);
+  // A decompressed response loses Content-Length, which is how a truncated body is detected.
+  const request = new Request(url, { headers: { 'Accept-Encoding': 'identity' } });
   const response = await services.network
-    .fetch(new Request(url), { signal: requestSignal })
+    .fetch(request, { signal: requestSignal })
     .catch(throwUnreachable);
   const { status } = response;
   // Tile servers respond with these outside their coverage.
