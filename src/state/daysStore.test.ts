@@ -19,6 +19,15 @@ describe('logbook', () => {
     expect(device.daysStore.getState().days.map((day) => day.id)).toEqual([newerId, olderId]);
   });
 
+  test('refuses a title above the length limit', async () => {
+    const device = await createSyncFixture().launchDevice();
+    const dayId = await device.recordDay();
+
+    await expect(device.daysStore.getState().renameDay(dayId, 'a'.repeat(101))).rejects.toThrow(
+      'MAX_TITLE_LENGTH=100',
+    );
+  });
+
   test('downloads a track once and then opens it offline', async () => {
     const { launchDevice } = createSyncFixture();
     const dayId = await (await launchDevice()).recordDay();

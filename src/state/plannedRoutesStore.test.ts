@@ -1,5 +1,6 @@
 import { MS_PER_HOUR } from '@core/time/constants';
 import { createTestPhone, launchSignedIn } from '@test/createTestPhone';
+import { buildArea } from '@test/factories/areas';
 import { buildPiste } from '@test/factories/mapFeatures';
 import { buildPlannedRoute } from '@test/factories/plannedRoutes';
 import { createSyncFixture, flushPendingWork } from '@test/syncFixture';
@@ -80,4 +81,17 @@ test('restores the route options after a restart', async () => {
     maxDifficulty: 'easy',
     avoidDragLifts: false,
   });
+});
+
+test('a saved route keeps its geometry when its piste is removed from the map', async () => {
+  const { areaData, launchDevice } = createSyncFixture();
+  const device = await launchDevice();
+  await device.plannedRoutesStore.getState().saveRoute(ROUTE);
+  areaData.addArea(buildArea({ dataVersion: 2 }), []);
+  await device.areaCatalog.refreshArea(ROUTE.areaId);
+  device.terminateApp();
+
+  const relaunched = await launchDevice({ services: device.services });
+
+  expect(relaunched.plannedRoutesStore.getState().routes).toMatchObject([{ steps: ROUTE.steps }]);
 });

@@ -78,6 +78,41 @@ describe('sign-out', () => {
   });
 });
 
+describe('a day recorded offline before a sign-out', () => {
+  async function launchAsNextUser() {
+    const { phone, recordingStore, server, services, signOut } = await launchAndRecord();
+    services.network.setOnline(false);
+    await recordingStore.getState().stopRecording();
+    await signOut();
+    services.network.setOnline(true);
+    const nextUser = server.addUser();
+    services.authBrowser.authorizationCode = nextUser.authorizationCode;
+    return { ...(await launchApp(phone)), nextUser };
+  }
+
+  test('is not listed for the next user', async () => {
+    const { daysStore } = await launchAsNextUser();
+
+    expect(daysStore.getState().days).toEqual([]);
+  });
+
+  test("is not uploaded to the next user's account", async () => {
+    const { nextUser } = await launchAsNextUser();
+
+    expect(nextUser.days.listRecords()).toEqual([]);
+  });
+
+  test('is uploaded when its user signs in again', async () => {
+    const { phone, services, signOut, user } = await launchAsNextUser();
+    await signOut();
+    services.authBrowser.authorizationCode = user.authorizationCode;
+
+    await launchApp(phone);
+
+    expect(user.days.listRecords()).toMatchObject([{ hasTrack: true }]);
+  });
+});
+
 describe('account deletion', () => {
   test('without a connection keeps the recording', async () => {
     const { activeDayStore, deleteAccount, services } = await launchAndRecord();

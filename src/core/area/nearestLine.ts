@@ -1,9 +1,8 @@
-import { nearestPointOnLine } from '@turf/nearest-point-on-line';
 import { sort } from 'd3-array';
 
 import { getBoundingBox } from '@core/geo/boundingBox';
-import { toCoordinate } from '@core/geo/distance';
 import type { LatLon } from '@core/geo/types';
+import { getDistanceToLineM } from '@core/track/matching/lineIndex';
 
 import { getDistanceToBoundsM } from './areaGeometry';
 import { isLineFeature } from './features';
@@ -29,8 +28,7 @@ export function findNearestLine(
     if (nearest && nearest.distanceM <= minDistanceM) {
       break;
     }
-    const point = nearestPointOnLine(feature.geometry, toCoordinate(position), { units: 'meters' });
-    const distanceM = point.properties.pointDistance;
+    const distanceM = getDistanceToLineM(position, feature);
     if (!nearest || distanceM < nearest.distanceM) {
       nearest = { feature, distanceM };
     }

@@ -5,7 +5,7 @@ const STORAGE_FULL_PATTERN =
   /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space/i;
 
 export type ErrorCause =
-  'offline' | 'rateLimited' | 'server' | 'notFound' | 'storageFull' | 'unknown';
+  'offline' | 'unauthorized' | 'rateLimited' | 'server' | 'notFound' | 'storageFull' | 'unknown';
 
 /** Reduces an error to a cause that can be explained to the user. */
 export function getErrorCause(error: unknown): ErrorCause {
@@ -19,6 +19,9 @@ export function getErrorCause(error: unknown): ErrorCause {
 }
 
 function getStatusCause(status: number): ErrorCause {
+  if (status === 401) {
+    return 'unauthorized';
+  }
   if (status === 404) {
     return 'notFound';
   }

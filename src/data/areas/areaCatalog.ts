@@ -27,7 +27,6 @@ type LateResultListener = (result: AreaSearchResult) => void;
  */
 export interface AreaCatalog {
   getArea(areaId: string): Promise<SkiArea>;
-  getCachedArea(areaId: string): Promise<SkiArea | null>;
   getCachedAreas(): Promise<SkiArea[]>;
   getFeatures(areaId: string): Promise<MapFeature[]>;
   getCachedFeatures(areaId: string): Promise<MapFeature[] | null>;
@@ -110,7 +109,6 @@ export function createAreaCatalog({ api, services, userId }: AccountContext): Ar
 
   return {
     getArea,
-    getCachedArea: repository.getArea,
     getCachedAreas: repository.getAreas,
     getCachedFeatures,
     findCachedAreasInBounds: repository.findAreasInBounds,
