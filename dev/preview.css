@@ -8,3 +8,9 @@
 [data-testid='toasts'] > div {
   position: absolute !important;
 }
+
+/* A browser scrolls `overflow: hidden` to reveal a focused control, which would displace the sheet. */
+div:has(> [data-testid='map']),
+[data-testid='map'] ~ div:last-child {
+  overflow: clip !important;
+}

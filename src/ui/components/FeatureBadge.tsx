@@ -5,7 +5,7 @@ import type { DifficultyConvention, MapFeatureProperties } from '@core/area/type
 
 import { getPisteColor } from '../pisteColor';
 import { useColors } from '../theme';
-import { mapColors, radii } from '../tokens';
+import { mapColors, pisteColors, radii } from '../tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -32,8 +32,11 @@ export function FeatureBadge({ feature, convention }: FeatureBadgeProps): ReactN
   const backgroundColor = isPiste
     ? getPisteColor({ difficulty, isUngroomed }, convention)
     : mapColors.lift;
+  // Black would not show on the dark theme's surface.
+  const borderColor =
+    backgroundColor === pisteColors.black ? colors.textSecondary : backgroundColor;
   return (
-    <View style={[styles.badge, { backgroundColor, borderColor: colors.outline }]}>
+    <View style={[styles.badge, { backgroundColor, borderColor }]}>
       {isPiste && ref && ref.length <= MAX_REF_LENGTH ? (
         <AppText variant="captionStrong" color="onInverse" allowFontScaling={false}>
           {ref}
