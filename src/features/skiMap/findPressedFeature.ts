@@ -3,7 +3,7 @@ import type { Feature } from 'geojson';
 
 import { findNearestLine } from '@core/area/nearestLine';
 import type { MapFeature } from '@core/area/types';
-import { getDistanceM, toLatLon } from '@core/geo/distance';
+import { getDistanceM, getMetersPerDegreeLon, toLatLon } from '@core/geo/distance';
 import type { MapPressEvent } from '@services/mapView';
 
 const ICON_RADIUS_PX = 16;
@@ -13,10 +13,7 @@ const WORLD_SIZE_PX = 512;
 function getDistancePx({ coordinate, zoom }: MapPressEvent, [lon = 0, lat = 0]: number[]): number {
   const position = toLatLon(coordinate);
   const degreesPerPixel = 360 / (WORLD_SIZE_PX * 2 ** zoom);
-  const metersPerPixel = getDistanceM(position, {
-    ...position,
-    lon: position.lon + degreesPerPixel,
-  });
+  const metersPerPixel = degreesPerPixel * getMetersPerDegreeLon(position.lat);
   return getDistanceM(position, { lat, lon }) / metersPerPixel;
 }
 

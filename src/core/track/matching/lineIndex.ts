@@ -2,7 +2,7 @@ import Flatbush from 'flatbush';
 
 import type { LineFeature } from '@core/area/types';
 import { getBoundingBox } from '@core/geo/boundingBox';
-import { METERS_PER_DEGREE_LAT, RADIANS_PER_DEGREE } from '@core/geo/distance';
+import { getMetersPerDegreeLon, METERS_PER_DEGREE_LAT } from '@core/geo/distance';
 import type { LatLon } from '@core/geo/types';
 
 /** How far a track on a line can be from it: position error plus half a piste's width. */
@@ -17,10 +17,6 @@ export interface LineIndex {
   isEmpty: boolean;
   /** Nearest first. */
   findNearbyLines(position: LatLon, radiusM: number): NearbyLine[];
-}
-
-function getMetersPerDegreeLon(lat: number): number {
-  return METERS_PER_DEGREE_LAT * Math.cos(lat * RADIANS_PER_DEGREE);
 }
 
 /** Measured in a plane centered on `position`, which is exact enough within a ski area. */
