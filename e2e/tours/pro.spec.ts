@@ -52,6 +52,16 @@ test('Offline maps @check-12', async ({ openPhone, user }) => {
   await expect(page.getByRole('dialog')).toBeVisible();
   await phone.captureScreen('offline-maps-delete');
 
+  await page.route('**/areas/*', async (route) => {
+    const response = await route.fetch();
+    const area = await response.json();
+    await route.fulfill({ response, json: { ...area, dataVersion: area.dataVersion + 1 } });
+  });
+  await phone.restartApp('/offline-maps');
+  await expect(phone.getText(t('offlineMaps.issues.stale'))).toBeVisible();
+  await phone.captureScreen('offline-maps-stale');
+  await page.unrouteAll({ behavior: 'wait' });
+
   await phone.setDevSettings({ isAirplaneMode: true, clockOffsetMs: 31 * MS_PER_DAY });
   await phone.restartApp('/offline-maps');
   await expect(phone.getText(t('offlineMaps.issues.baseMapExpired'))).toBeVisible();

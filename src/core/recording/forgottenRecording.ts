@@ -7,8 +7,8 @@ import { getTimeSpan } from '@core/track/views/timeline';
 /** Night skiing belongs to the previous date until this time of day. */
 const NIGHT_END_MS = 4 * MS_PER_HOUR;
 const MIN_EXCESS_DURATION_MS = 3 * MS_PER_HOUR;
-/** Keeps the points that the smoothing of the last run reads. */
-const TRIM_MARGIN_MS = MS_PER_MINUTE;
+/** Longer than the stop that ends a run, so that the trim does not change the last run. */
+const TRIM_MARGIN_MS = 2 * MS_PER_MINUTE;
 
 interface TrimSuggestion {
   range: TimeRange;

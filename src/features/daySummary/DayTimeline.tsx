@@ -123,7 +123,7 @@ export function DayTimeline({ cursorStore }: { cursorStore: CursorStore }): Reac
 }
 
 const styles = StyleSheet.create({
-  // Leaves room for the cursor's tooltip.
+  // Reserves the height of the cursor's tooltip.
   timeline: { marginTop: spacing.lg },
   legend: { flexWrap: 'wrap', columnGap: spacing.md },
   swatch: { width: 10, height: 10, borderRadius: radii.pill, borderWidth: 1 },

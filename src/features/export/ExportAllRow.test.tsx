@@ -27,7 +27,7 @@ async function renderProfileWithDays() {
   return app;
 }
 
-async function pressAndFinish(name: string | RegExp) {
+async function pressAndAdvanceTimers(name: string | RegExp) {
   await userEvent.press(screen.getByRole('button', { name }));
   await act(() => jest.advanceTimersByTimeAsync(100));
 }
@@ -39,7 +39,7 @@ function readSharedDays({ share }: TestServices) {
 test('the archive includes a day whose track must be downloaded', async () => {
   const { services } = await renderProfileWithDays();
 
-  await pressAndFinish(/Export all days/);
+  await pressAndAdvanceTimers(/Export all days/);
 
   expect(readSharedDays(services).map((day) => day.name)).toEqual(['Local', 'Remote']);
 });
@@ -47,7 +47,7 @@ test('the archive includes a day whose track must be downloaded', async () => {
 test("the archive keeps a day's points and edits", async () => {
   const { services } = await renderProfileWithDays();
 
-  await pressAndFinish(/Export all days/);
+  await pressAndAdvanceTimers(/Export all days/);
 
   expect(readSharedDays(services)[0]).toEqual(LOCAL_DAY);
 });
@@ -56,7 +56,7 @@ test('a failed download is reported before anything is shared', async () => {
   const { server, services } = await renderProfileWithDays();
   server.failures.add('unreachable', TRACK_DOWNLOAD);
 
-  await pressAndFinish(/Export all days/);
+  await pressAndAdvanceTimers(/Export all days/);
 
   expect(screen.getByText('1 day is missing')).toBeOnTheScreen();
   expect(services.share.sharedFiles).toEqual([]);
@@ -65,9 +65,9 @@ test('a failed download is reported before anything is shared', async () => {
 test('"Export the rest" shares the available days', async () => {
   const { server, services } = await renderProfileWithDays();
   server.failures.add('unreachable', TRACK_DOWNLOAD);
-  await pressAndFinish(/Export all days/);
+  await pressAndAdvanceTimers(/Export all days/);
 
-  await pressAndFinish('Export the rest');
+  await pressAndAdvanceTimers('Export the rest');
 
   expect(readSharedDays(services).map((day) => day.name)).toEqual(['Local']);
 });
@@ -75,9 +75,9 @@ test('"Export the rest" shares the available days', async () => {
 test('Retry completes the archive', async () => {
   const { server, services } = await renderProfileWithDays();
   server.failures.add('unreachable', { ...TRACK_DOWNLOAD, count: 1 });
-  await pressAndFinish(/Export all days/);
+  await pressAndAdvanceTimers(/Export all days/);
 
-  await pressAndFinish('Retry');
+  await pressAndAdvanceTimers('Retry');
 
   expect(readSharedDays(services)).toHaveLength(2);
 });
@@ -85,10 +85,10 @@ test('Retry completes the archive', async () => {
 test('a canceled export shares nothing', async () => {
   const { server, services } = await renderProfileWithDays();
   const heldDownload = server.failures.holdNextReply(TRACK_DOWNLOAD.pattern);
-  await pressAndFinish(/Export all days/);
+  await pressAndAdvanceTimers(/Export all days/);
   const releaseReply = await heldDownload;
 
-  await pressAndFinish('Cancel');
+  await pressAndAdvanceTimers('Cancel');
   releaseReply();
   await act(() => jest.advanceTimersByTimeAsync(100));
 

@@ -38,7 +38,7 @@ export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
   const { fileCount, results, clearResults } = useStore(useAccount().importStore);
 
-  // A running import outlives the screen, and its results wait for the next visit.
+  // A running import continues after unmount and keeps its results for the next mount.
   useEffect(() => clearResults, [clearResults]);
 
   return (

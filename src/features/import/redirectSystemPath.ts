@@ -1,7 +1,7 @@
 import { isFileUrl } from '@core/trackFile/fileUrl';
 
 /**
- * Keeps file URLs away from the router; `OpenedFilesProvider` receives them. No route takes a file
+ * Excludes file URLs from routing; `OpenedFilesProvider` receives them. No route takes a file
  * as a parameter, so no link can name one. Null leaves the current screen open.
  */
 export function redirectSystemPath(event: { path: string; initial: boolean }): string | null {

@@ -156,7 +156,7 @@ describe('feature sheet', () => {
     await userEvent.press(await screen.findByTestId('feature-hut-1'));
     const pressBackButton = addListener.mock.lastCall?.[1];
 
-    act(() => void pressBackButton?.({ type: 'hardwareBackPress', timeStamp: 0 }));
+    await act(async () => pressBackButton?.({ type: 'hardwareBackPress', timeStamp: 0 }));
 
     expect(screen.getByRole('heading', { name: 'Test Mountain' })).toBeOnTheScreen();
   });

@@ -15,11 +15,10 @@ export function getPisteProperties(piste: Piste): Piste & { kind: 'piste'; isUng
 interface PisteRowProps {
   piste: Piste;
   convention: DifficultyConvention;
-  actions?: ReactNode;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
-export function PisteRow({ piste, convention, ...rowProps }: PisteRowProps): ReactNode {
+export function PisteRow({ piste, convention, onPress }: PisteRowProps): ReactNode {
   const { t } = useTranslation();
   const feature = getPisteProperties(piste);
   return (
@@ -27,7 +26,7 @@ export function PisteRow({ piste, convention, ...rowProps }: PisteRowProps): Rea
       title={getFeatureName(feature, t)}
       subtitle={getFeatureTypeLabel(feature, t)}
       leading={<FeatureBadge feature={feature} convention={convention} />}
-      {...rowProps}
+      onPress={onPress}
     />
   );
 }

@@ -28,7 +28,7 @@ export function usePlannerMap(planner: Planner): Omit<SkiMapProps, 'padding'> {
   const { area, features, mode, finder, summary, cameraTarget } = planner;
   const bands = useMemo(() => createRouteBands(summary.steps), [summary]);
   const stepMarkers = useMemo(() => createStepMarkers(summary.steps), [summary]);
-  // Huts and restaurants cannot be steps, and their icons would take the taps on the lines below.
+  // Huts and restaurants cannot be steps, and their icons would intercept the taps on the lines below.
   const lineFeatures = useMemo(() => features.filter(isLineFeature), [features]);
   return {
     area,

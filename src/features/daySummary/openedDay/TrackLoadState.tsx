@@ -7,7 +7,7 @@ import { Banner } from '@ui/components/Banner';
 
 import { useOpenedDay } from './openedDayContext';
 
-/** Stands in for a chart while the track is loading or unavailable. */
+/** The placeholder of a chart while the track is loading or unavailable. */
 export function TrackLoadState({ height }: { height: number }): ReactNode {
   const { t } = useTranslation();
   const { points } = useOpenedDay();
