@@ -36,8 +36,10 @@ export default function PreviewMapView(
 ): ReactNode {
   const { camera, images, markers, network } = props;
   const containerRef = useRef<HTMLDivElement>(null);
-  const hasCameraMovedRef = useRef(false);
   const [map, setMap] = useState<MapLibreMap | null>(null);
+  // A hidden screen has no size, so no bounds fit in it.
+  const [hasSize, setHasSize] = useState(false);
+  const appliedCameraRef = useRef<MapViewProps['camera']>(null);
   const getProps = useEffectEvent(() => props);
 
   useEffect(() => {
@@ -83,6 +85,8 @@ export default function PreviewMapView(
         isUserInteraction: originalEvent instanceof UIEvent,
       });
     });
+    const resizeObserver = new ResizeObserver(() => setHasSize(container.clientWidth > 0));
+    resizeObserver.observe(container);
     let isMounted = true;
     void Promise.all([loadImages(images), newMap.once('load')]).then(([loadedImages]) => {
       if (isMounted) {
@@ -92,6 +96,7 @@ export default function PreviewMapView(
     });
     return () => {
       isMounted = false;
+      resizeObserver.disconnect();
       newMap.remove();
     };
   }, [images, network]);
@@ -100,10 +105,13 @@ export default function PreviewMapView(
   useEffect(() => void map?.setStyle(createMapStyle(props), { validate: false }));
 
   useEffect(() => {
-    if (map && camera) {
+    if (map && camera && hasSize && camera !== appliedCameraRef.current) {
       const { target, padding } = camera;
-      const duration = hasCameraMovedRef.current ? CAMERA_ANIMATION_MS : 0;
-      hasCameraMovedRef.current = true;
+      const duration = appliedCameraRef.current ? CAMERA_ANIMATION_MS : 0;
+      appliedCameraRef.current = camera;
+      if (map.getCanvas().clientWidth !== map.getContainer().clientWidth) {
+        map.resize();
+      }
       if ('bounds' in target) {
         map.fitBounds(target.bounds, { padding, duration, linear: true });
       } else {
@@ -115,7 +123,7 @@ export default function PreviewMapView(
         });
       }
     }
-  }, [map, camera]);
+  }, [map, camera, hasSize]);
 
   return (
     <>
