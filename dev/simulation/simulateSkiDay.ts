@@ -4,7 +4,7 @@ import type { Coordinate3d } from '@core/geo/types';
 import { MS_PER_SECOND, SECONDS_PER_HOUR } from '@core/time/constants';
 import type { TrackPoint } from '@core/track/types';
 
-import { addGpsNoise } from '../../test/factories/tracksNoise';
+import { addGpsNoise } from '../../test/factories/gpsNoise';
 import { createItinerary } from './itinerary';
 import { createRandomGenerator } from './random';
 import { createSkier } from './skier';

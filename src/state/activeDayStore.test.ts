@@ -3,7 +3,7 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@core/time/constants';
 import { MAX_POINT_COUNT } from '@core/track/types';
 import { appendTrackPoints } from '@data/days/appendTrackPoints';
 import { createMemoryDatabase } from '@test/fakes/memoryDatabase';
-import { buildDayPoints, createSyncFixture } from '@test/syncFixture';
+import { buildDayPoints, createSyncFixture } from '@test/fixtures/sync';
 
 const POINTS = buildDayPoints();
 const NO_EXPORT = { shouldExportHealth: false };

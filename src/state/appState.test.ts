@@ -1,6 +1,6 @@
 import { createTestPhone, launchSignedIn, type TestPhone } from '@test/createTestPhone';
-import { receiveFixes, returnFromBackground } from '@test/recordingFixture';
-import { buildDayPoints, flushPendingWork } from '@test/syncFixture';
+import { receiveFixes, returnFromBackground } from '@test/fixtures/recording';
+import { buildDayPoints, flushPendingWork } from '@test/fixtures/sync';
 
 const ENTRY_KEYS = [
   'language',

@@ -1,11 +1,11 @@
 import { NO_EDITS } from '@core/track/edits';
-import { simulateFullDisk } from '@test/recordingFixture';
+import { simulateFullDisk } from '@test/fixtures/recording';
 import {
   buildDayPoints,
   createSyncFixture,
   FIRST_RUN_EDITS,
   flushPendingWork,
-} from '@test/syncFixture';
+} from '@test/fixtures/sync';
 
 const POINTS = buildDayPoints();
 const FILE_DAY = { points: POINTS, name: null, utcOffsetMin: 60, edits: null };

@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '@core/time/constants';
 import { createTestPhone, launchSignedIn, type TestPhone } from '@test/createTestPhone';
-import { flushPendingWork } from '@test/syncFixture';
+import { flushPendingWork } from '@test/fixtures/sync';
 
 beforeEach(() => jest.useFakeTimers());
 

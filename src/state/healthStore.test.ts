@@ -4,7 +4,7 @@ import { createTestPhone, launchSignedIn, type TestPhone } from '@test/createTes
 import { createTestServices } from '@test/createTestServices';
 import { buildGondolaDayPoints, GONDOLA } from '@test/factories/gondolaDay';
 import { buildTrackFileDay } from '@test/factories/trackFiles';
-import { buildDayPoints, DAY_AREA, flushPendingWork } from '@test/syncFixture';
+import { buildDayPoints, DAY_AREA, flushPendingWork } from '@test/fixtures/sync';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());

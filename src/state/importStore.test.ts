@@ -5,7 +5,7 @@ import type { SelectedFile } from '@services/filePicker';
 import { createTestPhone, launchSignedIn } from '@test/createTestPhone';
 import { buildDayFile, buildSelectedFile } from '@test/factories/selectedFiles';
 import { buildGpxFile, buildSlopesFile } from '@test/factories/trackFiles';
-import { buildDayPoints, DAY_AREA } from '@test/syncFixture';
+import { buildDayPoints, DAY_AREA } from '@test/fixtures/sync';
 
 const ARCHIVE = zipSync({
   'first.gpx': buildGpxFile(buildDayPoints(-2)),

@@ -1,5 +1,5 @@
 import { buildArea } from '@test/factories/areas';
-import { PACK_AREA, PACK_FEATURES, setUpOfflinePacks } from '@test/setUpOfflinePacks';
+import { PACK_AREA, PACK_FEATURES, setUpOfflinePacks } from '@test/fixtures/offlinePacks';
 
 const FIRST_ZOOM_PATTERN = /tiles\/9\//;
 const LAST_ZOOM_PATTERN = /tiles\/15\//;

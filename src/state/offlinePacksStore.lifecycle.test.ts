@@ -1,7 +1,7 @@
 import { MS_PER_DAY } from '@core/time/constants';
 import { deleteLocalUserData } from '@data/sync/deleteLocalUserData';
 import { buildPiste } from '@test/factories/mapFeatures';
-import { PACK_AREA, PACK_FEATURES, setUpOfflinePacks } from '@test/setUpOfflinePacks';
+import { PACK_AREA, PACK_FEATURES, setUpOfflinePacks } from '@test/fixtures/offlinePacks';
 
 const UPDATED_FEATURES = [buildPiste({ id: 'piste-2' })];
 

@@ -3,7 +3,7 @@ import { createTestPhone, launchSignedIn } from '@test/createTestPhone';
 import { buildArea } from '@test/factories/areas';
 import { buildPiste } from '@test/factories/mapFeatures';
 import { buildPlannedRoute } from '@test/factories/plannedRoutes';
-import { createSyncFixture, flushPendingWork } from '@test/syncFixture';
+import { createSyncFixture, flushPendingWork } from '@test/fixtures/sync';
 
 const ROUTE = buildPlannedRoute();
 

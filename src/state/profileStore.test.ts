@@ -2,7 +2,7 @@ import { createAreaCatalog } from '@data/areas/areaCatalog';
 import { loadSyncEngine } from '@data/sync/syncEngine';
 import { createTestAccountContext } from '@test/createTestAccountContext';
 import { createTestServices } from '@test/createTestServices';
-import { createSyncFixture, flushPendingWork } from '@test/syncFixture';
+import { createSyncFixture, flushPendingWork } from '@test/fixtures/sync';
 
 import { loadProfileStore } from './profileStore';
 

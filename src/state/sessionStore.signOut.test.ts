@@ -2,8 +2,8 @@ import { appendTrackPoints } from '@data/days/appendTrackPoints';
 import { createTestPhone, launchSignedIn } from '@test/createTestPhone';
 import { serializeStorage } from '@test/createTestServices';
 import { buildDayFile } from '@test/factories/selectedFiles';
-import { receiveFixes, simulateFullDisk } from '@test/recordingFixture';
-import { buildDayPoints, DAY_AREA, flushPendingWork } from '@test/syncFixture';
+import { receiveFixes, simulateFullDisk } from '@test/fixtures/recording';
+import { buildDayPoints, DAY_AREA, flushPendingWork } from '@test/fixtures/sync';
 
 import { loadAppState } from './appState';
 

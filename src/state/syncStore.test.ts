@@ -1,7 +1,7 @@
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@core/time/constants';
 import { buildDay } from '@test/factories/days';
 import type { Failure } from '@test/server/failures';
-import { buildDayPoints, createSyncFixture, flushPendingWork } from '@test/syncFixture';
+import { buildDayPoints, createSyncFixture, flushPendingWork } from '@test/fixtures/sync';
 
 async function recordOfflineDay() {
   const fixture = createSyncFixture();

@@ -3,7 +3,7 @@ import { roundTrackPoint } from '@core/trackFile/trackCodec';
 import { INITIAL_TIME } from '../fakes/fakeClock';
 import { buildLift } from './mapFeatures';
 import { buildDescent, buildStop, buildTrack, type TrackLeg } from './tracks';
-import { buildLegCoordinates } from './tracksMap';
+import { buildLegCoordinates } from './legCoordinates';
 
 const RIDE_DOWN = buildDescent({ verticalM: 500, distanceM: 2000, durationSec: 400 });
 

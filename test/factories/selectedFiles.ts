@@ -1,5 +1,5 @@
 import type { SelectedFile } from '@services/filePicker';
-import { buildDayPoints } from '@test/syncFixture';
+import { buildDayPoints } from '@test/fixtures/sync';
 
 import { buildGpxFile } from './trackFiles';
 

@@ -7,7 +7,7 @@ import type { LatLon } from '@core/geo/types';
 import { MS_PER_SECOND } from '@core/time/constants';
 import type { TrackPoint } from '@core/track/types';
 
-import { addGpsNoise } from './tracksNoise';
+import { addGpsNoise } from './gpsNoise';
 
 export const TRACK_START_T = Date.UTC(2025, 0, 15, 9);
 export const TRACK_ORIGIN = { lat: 46.3, lon: 14.53, altM: 2000 };

@@ -12,7 +12,7 @@ import {
   buildTrack,
   getTrackTime,
 } from '@test/factories/tracks';
-import { buildLegCoordinates } from '@test/factories/tracksMap';
+import { buildLegCoordinates } from '@test/factories/legCoordinates';
 
 import { analyzeTrack } from './analyzeTrack';
 

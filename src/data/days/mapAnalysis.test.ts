@@ -10,7 +10,7 @@ import {
   DAY_AREA,
   FIRST_RUN_EDITS,
   flushPendingWork,
-} from '@test/syncFixture';
+} from '@test/fixtures/sync';
 
 import { IMPORT_REQUEST_TIMEOUT_MS } from './dayMap';
 

@@ -1,4 +1,4 @@
-import { createSyncFixture, flushPendingWork } from '@test/syncFixture';
+import { createSyncFixture, flushPendingWork } from '@test/fixtures/sync';
 
 async function subscribeToFriends() {
   const fixture = createSyncFixture();

@@ -6,7 +6,7 @@ import {
   createSyncFixture,
   FIRST_RUN_EDITS,
   flushPendingWork,
-} from '@test/syncFixture';
+} from '@test/fixtures/sync';
 
 /** Both devices have the day. The second is offline, and its clock is an hour later. */
 async function shareDay() {

@@ -10,7 +10,7 @@ import {
   DAY_AREA,
   FIRST_RUN_EDITS,
   flushPendingWork,
-} from '@test/syncFixture';
+} from '@test/fixtures/sync';
 
 const SEED = 20_250_115;
 /** Too small for the server clock to mistake it for an offset when a reply spans two steps. */

@@ -1,6 +1,6 @@
 import { serializeStorage } from '@test/createTestServices';
 import { buildPlannedRoute } from '@test/factories/plannedRoutes';
-import { createSyncFixture, flushPendingWork } from '@test/syncFixture';
+import { createSyncFixture, flushPendingWork } from '@test/fixtures/sync';
 
 import { deleteLocalUserData } from './deleteLocalUserData';
 

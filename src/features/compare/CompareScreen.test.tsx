@@ -3,7 +3,7 @@ import { act, screen, userEvent, within } from '@testing-library/react-native';
 import type { Profile } from '@core/profile/types';
 import { createTestPhone } from '@test/createTestPhone';
 import { renderApp } from '@test/renderApp';
-import { flushPendingWork } from '@test/syncFixture';
+import { flushPendingWork } from '@test/fixtures/sync';
 
 async function renderFriends(profile: Partial<Profile> = {}) {
   const phone = createTestPhone(profile);

@@ -8,8 +8,14 @@ import {
   buildStop,
   buildTrack,
 } from '@test/factories/tracks';
-import { adjustControl, advanceTime, getOverlayData, pressButton, setUpDay } from '@test/renderDay';
-import { createSyncFixture, DAY_AREA } from '@test/syncFixture';
+import {
+  adjustControl,
+  advanceTime,
+  getOverlayData,
+  pressButton,
+  setUpDay,
+} from '@test/fixtures/daySummary';
+import { createSyncFixture, DAY_AREA } from '@test/fixtures/sync';
 
 const CURSOR = 'Moment of the day';
 const TRACK_DOWNLOAD = /^GET .*\/track/;

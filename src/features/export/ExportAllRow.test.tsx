@@ -4,7 +4,7 @@ import { readTrackFile } from '@core/trackFile/readTrackFile';
 import type { TestServices } from '@test/createTestServices';
 import { buildTrackFileDay } from '@test/factories/trackFiles';
 import { renderApp } from '@test/renderApp';
-import { buildDayPoints, FIRST_RUN_EDITS } from '@test/syncFixture';
+import { buildDayPoints, FIRST_RUN_EDITS } from '@test/fixtures/sync';
 
 const LOCAL_DAY = buildTrackFileDay({
   name: 'Local',

@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import { createTestPhone } from '@test/createTestPhone';
 import { renderApp } from '@test/renderApp';
-import { flushPendingWork } from '@test/syncFixture';
+import { flushPendingWork } from '@test/fixtures/sync';
 
 function createPhoneWithFriend() {
   const phone = createTestPhone();

@@ -6,7 +6,7 @@ import { loadPendingInvitationStore } from '@state/pendingInvitationStore';
 import { createTestPhone, type TestPhone } from '@test/createTestPhone';
 import { renderApp, renderSignedOutApp } from '@test/renderApp';
 import { INVITATION_LIFETIME_MS } from '@test/server/friendRoutes';
-import { flushPendingWork } from '@test/syncFixture';
+import { flushPendingWork } from '@test/fixtures/sync';
 
 const CODE = 'K7QM4XT2';
 const FORMATTED_CODE = 'K7QM 4XT2';

@@ -8,7 +8,7 @@ import { createTestPhone, launchSignedIn } from '@test/createTestPhone';
 import { addServerDay } from '@test/factories/seasons';
 import { renderApp } from '@test/renderApp';
 import { PAGE_SIZE } from '@test/server/recordTable';
-import { buildDayPoints } from '@test/syncFixture';
+import { buildDayPoints } from '@test/fixtures/sync';
 
 const EMPTY_TITLE = 'Record your first ski day';
 const DOWNLOAD_PATTERN = /^GET \/days$/;

@@ -6,7 +6,7 @@ import { buildArea } from '@test/factories/areas';
 import { FakeTileHost, TILE_HOST_URL } from '@test/fakes/fakeTileHost';
 import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
-import { PACK_AREA } from '@test/setUpOfflinePacks';
+import { PACK_AREA } from '@test/fixtures/offlinePacks';
 
 function advanceTimers(durationMs = MS_PER_MINUTE) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));

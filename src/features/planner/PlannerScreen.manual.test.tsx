@@ -12,9 +12,9 @@ import {
   pressFeatures,
   renderPlanner,
   waitForNetworkBuild,
-} from '@test/plannerFixture';
+} from '@test/fixtures/planner';
 import { renderApp } from '@test/renderApp';
-import { buildDayPoints } from '@test/syncFixture';
+import { buildDayPoints } from '@test/fixtures/sync';
 
 async function submitName(name: string) {
   await userEvent.paste(screen.getByLabelText('Route name'), name);

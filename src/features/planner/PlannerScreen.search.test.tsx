@@ -8,7 +8,7 @@ import {
   pressFeatures,
   pressMap,
   renderPlanner,
-} from '@test/plannerFixture';
+} from '@test/fixtures/planner';
 
 async function renderRouteToWall() {
   const app = await renderPlanner('?destinationId=Wall');

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildPlannedRoute } from '@test/factories/plannedRoutes';
-import { createPlannerPhone, pressControl } from '@test/plannerFixture';
+import { createPlannerPhone, pressControl } from '@test/fixtures/planner';
 import { renderApp } from '@test/renderApp';
 
 const AREA_FIX = { lat: 46, lon: 14, altM: 1700, accuracyM: 5, speedMs: 0 };

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import type { Profile } from '@core/profile/types';
 import { createTestPhone, type TestPhone } from '@test/createTestPhone';
 import { renderApp } from '@test/renderApp';
-import { flushPendingWork } from '@test/syncFixture';
+import { flushPendingWork } from '@test/fixtures/sync';
 
 function renderProfile(profile: Partial<Profile> = {}) {
   return renderApp('/profile', createTestPhone(profile));

@@ -11,9 +11,9 @@ import {
   receiveFixes,
   returnFromBackground,
   simulateFullDisk,
-} from '@test/recordingFixture';
+} from '@test/fixtures/recording';
 import { renderApp } from '@test/renderApp';
-import { buildDayPoints } from '@test/syncFixture';
+import { buildDayPoints } from '@test/fixtures/sync';
 
 const POINTS = buildDayPoints();
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDescent, buildTrack } from '@test/factories/tracks';
-import { getOverlayData, pressButton, setUpDay } from '@test/renderDay';
+import { getOverlayData, pressButton, setUpDay } from '@test/fixtures/daySummary';
 
 const SLOW_THEN_FAST_RUN = buildTrack([buildDescent(), buildDescent({ durationSec: 100 })]);
 

@@ -7,8 +7,8 @@ import {
   receiveFixes,
   returnFromBackground,
   simulateFullDisk,
-} from '@test/recordingFixture';
-import { buildDayPoints, DAY_AREA, flushPendingWork } from '@test/syncFixture';
+} from '@test/fixtures/recording';
+import { buildDayPoints, DAY_AREA, flushPendingWork } from '@test/fixtures/sync';
 
 const POINTS = buildDayPoints();
 const INACCURATE_FIXES = POINTS.map((point) => ({ ...point, accuracyM: 65 }));

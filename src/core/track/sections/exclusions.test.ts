@@ -7,7 +7,7 @@ import {
   buildStop,
   buildTrack,
 } from '@test/factories/tracks';
-import { buildLegCoordinates } from '@test/factories/tracksMap';
+import { buildLegCoordinates } from '@test/factories/legCoordinates';
 
 import { analyzeTrack } from '../analyzeTrack';
 

@@ -9,7 +9,7 @@ import {
   buildTrack,
   getTrackTime,
 } from '@test/factories/tracks';
-import { adjustControl, pressButton, setUpDay, TWO_RUN_LEGS } from '@test/renderDay';
+import { adjustControl, pressButton, setUpDay, TWO_RUN_LEGS } from '@test/fixtures/daySummary';
 
 const buildTrim = (startSec: number, endSec: number) =>
   trimDay(NO_EDITS, { startT: getTrackTime(startSec), endT: getTrackTime(endSec) });
