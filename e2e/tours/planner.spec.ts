@@ -41,6 +41,8 @@ test('Route planner: tap in order @check-12', async ({ openPhone, user }) => {
 
   await phone.pressButton(t('common.back'));
   await waitForMap(phone.page);
+  // At a higher speed the following camera never rests, and no screenshot can be taken.
+  await phone.setDevSettings({ replaySpeed: 1 });
   await startRecording(phone);
   await phone.pressButton(t('planner.follow.select'));
   await phone.captureScreen('planner-follow-select');
