@@ -14,11 +14,11 @@ import {
 } from '@services/mapView';
 import type { NetworkService } from '@services/network';
 
-import { readFileStoreUri } from '../fileStore';
+import { FILE_STORE_SCHEME, readFileStoreUri } from '../fileStore';
 import { createMapStyle } from './mapStyle';
 
 setWorkerUrl('/maplibre-gl-worker.mjs');
-addProtocol('filestore', async ({ url }) => ({ data: await readFileStoreUri(url) }));
+addProtocol(FILE_STORE_SCHEME, async ({ url }) => ({ data: await readFileStoreUri(url) }));
 addProtocol('offline', () => Promise.reject(new Error('isAirplaneMode is true')));
 
 function PreviewMarker({ map, coordinate, element }: MapMarker & { map: MapLibreMap }): ReactNode {

@@ -10,9 +10,9 @@ import {
 } from '@test/factories/tracks';
 import {
   adjustControl,
-  advanceTime,
+  advanceTimers,
   getOverlayData,
-  pressButton,
+  pressButtonAndFlush,
   setUpDay,
 } from '@test/fixtures/daySummary';
 import { createSyncFixture, DAY_AREA } from '@test/fixtures/sync';
@@ -27,9 +27,9 @@ async function openDay(...options: Parameters<typeof setUpDay>) {
 }
 
 async function renameDay(title: string) {
-  await pressButton('Rename day');
+  await pressButtonAndFlush('Rename day');
   await userEvent.paste(screen.getByPlaceholderText(DAY_AREA.name), title);
-  await pressButton('Save');
+  await pressButtonAndFlush('Save');
 }
 
 describe('title', () => {
@@ -74,7 +74,7 @@ describe('run list', () => {
   test('opens a run', async () => {
     await openDay();
 
-    await pressButton(/Larch/);
+    await pressButtonAndFlush(/Larch/);
 
     expect(screen.getByRole('heading', { name: 'Run 1 of 2' })).toBeOnTheScreen();
   });
@@ -87,7 +87,7 @@ describe('run list', () => {
     await openDay({ points: buildTrack(Array.from({ length: 31 }, () => lapLegs).flat()) });
     expect(screen.queryByText('Lap 31')).not.toBeOnTheScreen();
 
-    await pressButton('Show more');
+    await pressButtonAndFlush('Show more');
 
     expect(screen.getByText('Lap 31')).toBeOnTheScreen();
   });
@@ -132,7 +132,7 @@ describe("another device's track", () => {
     server.failures.add('unreachable', { pattern: TRACK_DOWNLOAD, count: 1 });
     await renderDay();
 
-    await pressButton('Retry');
+    await pressButtonAndFlush('Retry');
 
     expect(screen.getByRole('img', { name: 'Altitude over the day' })).toBeOnTheScreen();
   });
@@ -165,7 +165,7 @@ describe('a refused backup', () => {
   });
 
   test('succeeds on Retry', async () => {
-    await pressButton('Retry');
+    await pressButtonAndFlush('Retry');
 
     expect(screen.getByText('Backed up')).toBeOnTheScreen();
   });
@@ -175,9 +175,9 @@ describe('deletion', () => {
   test('removes the day from other devices', async () => {
     const { otherDevice } = await openDay();
 
-    await pressButton('More options');
-    await pressButton('Delete day');
-    await pressButton('Delete');
+    await pressButtonAndFlush('More options');
+    await pressButtonAndFlush('Delete day');
+    await pressButtonAndFlush('Delete');
 
     expect(otherDevice.daysStore.getState().days).toEqual([]);
   });
@@ -237,8 +237,8 @@ describe('replay', () => {
   const getCursorText = () => screen.getByText(/^10:\d\d · .*\sm · /).props.children;
 
   async function playDay(durationMs: number) {
-    await pressButton('Replay the day');
-    await advanceTime(durationMs);
+    await pressButtonAndFlush('Replay the day');
+    await advanceTimers(durationMs);
   }
 
   test('moves the marker without redrawing the track or rendering the run list', async () => {
@@ -276,7 +276,7 @@ describe('replay', () => {
     const cursorText = getCursorText();
 
     act(() => services.device.setInForeground(false));
-    await advanceTime(1000);
+    await advanceTimers(1000);
 
     expect(getCursorText()).toBe(cursorText);
   });

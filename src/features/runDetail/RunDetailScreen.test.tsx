@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDescent, buildTrack } from '@test/factories/tracks';
-import { getOverlayData, pressButton, setUpDay } from '@test/fixtures/daySummary';
+import { getOverlayData, pressButtonAndFlush, setUpDay } from '@test/fixtures/daySummary';
 
 const SLOW_THEN_FAST_RUN = buildTrack([buildDescent(), buildDescent({ durationSec: 100 })]);
 
@@ -11,9 +11,9 @@ async function openRun(runIndex: number, ...options: Parameters<typeof setUpDay>
 }
 
 async function excludeOpenRun() {
-  await pressButton('More options');
-  await pressButton('Leave out this run');
-  await pressButton('Leave out');
+  await pressButtonAndFlush('More options');
+  await pressButtonAndFlush('Leave out this run');
+  await pressButtonAndFlush('Leave out');
 }
 
 test("shows the run's figures", async () => {
@@ -60,7 +60,7 @@ test('colors slow and fast parts of the line differently', async () => {
 test('steps to the next run, which is the last', async () => {
   await openRun(0);
 
-  await pressButton('Next run');
+  await pressButtonAndFlush('Next run');
 
   expect(screen.getByRole('heading', { name: 'Run 2 of 2' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Next run' })).toBeDisabled();
@@ -69,7 +69,7 @@ test('steps to the next run, which is the last', async () => {
 test('steps to the previous run, which is the first', async () => {
   await openRun(1);
 
-  await pressButton('Previous run');
+  await pressButtonAndFlush('Previous run');
 
   expect(screen.getByRole('heading', { name: 'Run 1 of 2' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Previous run' })).toBeDisabled();
@@ -87,9 +87,9 @@ test('an excluded run returns after Undo', async () => {
   await openRun(0);
   await excludeOpenRun();
 
-  await pressButton('Review');
-  await pressButton('Undo');
-  await pressButton('Done');
+  await pressButtonAndFlush('Review');
+  await pressButtonAndFlush('Undo');
+  await pressButtonAndFlush('Done');
 
   expect(screen.getByText('Larch')).toBeOnTheScreen();
 });
@@ -97,7 +97,7 @@ test('an excluded run returns after Undo', async () => {
 test('an unknown run leads to its day', async () => {
   await openRun(7);
 
-  await pressButton('Show the whole day');
+  await pressButtonAndFlush('Show the whole day');
 
   expect(screen.getByLabelText('Runs: 2')).toBeOnTheScreen();
 });

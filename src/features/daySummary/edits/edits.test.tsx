@@ -9,7 +9,12 @@ import {
   buildTrack,
   getTrackTime,
 } from '@test/factories/tracks';
-import { adjustControl, pressButton, setUpDay, TWO_RUN_LEGS } from '@test/fixtures/daySummary';
+import {
+  adjustControl,
+  pressButtonAndFlush,
+  setUpDay,
+  TWO_RUN_LEGS,
+} from '@test/fixtures/daySummary';
 
 const buildTrim = (startSec: number, endSec: number) =>
   trimDay(NO_EDITS, { startT: getTrackTime(startSec), endT: getTrackTime(endSec) });
@@ -26,25 +31,25 @@ describe('a drive', () => {
   });
 
   test('has its reason under Review', async () => {
-    await pressButton('Review');
+    await pressButtonAndFlush('Review');
 
     expect(screen.getByText(/too fast for skis/)).toBeOnTheScreen();
   });
 
   test('can be counted after all', async () => {
-    await pressButton('Review');
-    await pressButton('Count it');
-    await pressButton('Done');
+    await pressButtonAndFlush('Review');
+    await pressButtonAndFlush('Count it');
+    await pressButtonAndFlush('Done');
 
     expect(screen.getByLabelText('Runs: 3')).toBeOnTheScreen();
   });
 
   test('is not counted again after Undo', async () => {
-    await pressButton('Review');
-    await pressButton('Count it');
+    await pressButtonAndFlush('Review');
+    await pressButtonAndFlush('Count it');
 
-    await pressButton('Undo');
-    await pressButton('Done');
+    await pressButtonAndFlush('Undo');
+    await pressButtonAndFlush('Done');
 
     expect(screen.getByLabelText('Runs: 2')).toBeOnTheScreen();
   });
@@ -56,7 +61,7 @@ describe('a trim', () => {
     await renderDay('/trim');
 
     adjustControl('End', -1);
-    await pressButton('Save');
+    await pressButtonAndFlush('Save');
 
     expect(otherDevice.daysStore.getState().days).toMatchObject([{ runCount: 1 }]);
   });
@@ -70,7 +75,7 @@ describe('a trim', () => {
     const { renderDay } = await setUpDay({ points });
     await renderDay();
 
-    await pressButton('Trim');
+    await pressButtonAndFlush('Trim');
 
     expect(screen.getByText('Not counted: trimmed time')).toBeOnTheScreen();
     expect(screen.getByLabelText('Runs: 2')).toBeOnTheScreen();
@@ -80,7 +85,7 @@ describe('a trim', () => {
     const { renderDay } = await setUpDay();
     await renderDay('/trim');
 
-    await pressButton('Start a minute later');
+    await pressButtonAndFlush('Start a minute later');
 
     expect(screen.getByLabelText('Start: 10:01')).toBeOnTheScreen();
   });
@@ -90,7 +95,7 @@ describe('a trim', () => {
     await renderDay('/trim');
 
     adjustControl('End', 1);
-    await pressButton('Save');
+    await pressButtonAndFlush('Save');
 
     expect(screen.getByLabelText('Runs: 2')).toBeOnTheScreen();
   });
@@ -99,8 +104,8 @@ describe('a trim', () => {
     const { renderDay } = await setUpDay({ edits: buildTrim(10, 200) });
     await renderDay('/trim');
 
-    await pressButton('Count the whole recording');
-    await pressButton('Save');
+    await pressButtonAndFlush('Count the whole recording');
+    await pressButtonAndFlush('Save');
 
     expect(screen.getByLabelText('Runs: 2')).toBeOnTheScreen();
     expect(screen.queryByText(/Not counted/)).not.toBeOnTheScreen();
@@ -111,9 +116,9 @@ describe('a trim', () => {
     const { renderDay } = await setUpDay({ points, edits: buildTrim(170, 240) });
     await renderDay();
 
-    await pressButton('Review');
-    await pressButton('Undo');
-    await pressButton('Done');
+    await pressButtonAndFlush('Review');
+    await pressButtonAndFlush('Undo');
+    await pressButtonAndFlush('Done');
 
     expect(screen.getByLabelText('Runs: 2')).toBeOnTheScreen();
   });
