@@ -1,11 +1,13 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { NetworkService, Socket } from '@services/network';
 
-import type { DevSettingsStore } from '../devSettings';
+import type { DevSettings } from '../devSettings';
 
 /** Adds a simulated airplane mode to `network`. */
 export function createSimulatedNetwork(
   network: NetworkService,
-  devSettings: DevSettingsStore,
+  devSettings: Pick<StoreApi<Pick<DevSettings, 'isAirplaneMode'>>, 'getState' | 'subscribe'>,
 ): NetworkService {
   const isOnline = (): boolean => !devSettings.getState().isAirplaneMode;
   const subscribe: NetworkService['subscribe'] = (listener) =>
@@ -15,13 +17,22 @@ export function createSimulatedNetwork(
       }
     });
 
+  function assertOnline(): void {
+    if (!isOnline()) {
+      throw new TypeError('isAirplaneMode is true');
+    }
+  }
+
   return {
     isOnline,
     subscribe,
-    fetch: (request, options) =>
-      isOnline()
-        ? network.fetch(request, options)
-        : Promise.reject(new TypeError('isAirplaneMode is true')),
+    async fetch(request, options) {
+      assertOnline();
+      const response = await network.fetch(request, options);
+      // A late reply would correct the server clock, and so undo a simulated shift in time.
+      assertOnline();
+      return response;
+    },
     openSocket(url, listeners): Socket {
       if (!isOnline()) {
         setTimeout(listeners.onClose);
